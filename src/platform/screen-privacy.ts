@@ -1,0 +1,7 @@
+import type { ScreenPrivacy } from '@/services/screen-privacy';
+import { deviceModule } from '../../modules/device/src/device-module';
+
+export const deviceScreenPrivacy: ScreenPrivacy = {
+  setCoverEnabled: (isEnabled) => void deviceModule.setAppSwitcherCoverEnabled(isEnabled),
+  dismissSystemViews: () => void deviceModule.dismissSystemViews(),
+};

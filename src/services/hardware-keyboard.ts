@@ -1,0 +1,5 @@
+export interface HardwareKeyboard {
+  isConnected(): boolean;
+  /** Returns the function that removes `listener`. */
+  addConnectionListener(listener: (isConnected: boolean) => void): () => void;
+}

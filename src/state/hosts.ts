@@ -1,0 +1,122 @@
+import { getHostName, type Host } from '@/domain/host';
+import { findRouteError, type RouteError } from '@/domain/jump-chain';
+import { getCopyName } from '@/domain/names';
+import type { AppContext } from './app-context';
+import { foldersAtom, hostCollection, hostsAtom, keysAtom } from './collections';
+import { canAddHosts } from './host-limit';
+import { createId } from './ids';
+import { readSecret } from './secrets';
+import { runTransaction, type Transaction } from './storage/transaction';
+
+/** A new draft already has its `id`, so saving it twice stores one host. */
+export interface HostDraft extends Omit<Host, 'secretRef' | 'pinned' | 'lastUsedAt' | 'createdAt'> {
+  /** A string replaces the saved password, null removes it, and undefined keeps it. */
+  password?: string | null;
+}
+
+export type AddHostResult = { status: 'saved'; host: Host } | { status: 'hostLimit' };
+export type SaveHostResult = AddHostResult | { status: 'invalidRoute'; error: RouteError };
+
+export function saveHost(
+  context: AppContext,
+  { password, ...fields }: HostDraft,
+): Promise<SaveHostResult> {
+  return runTransaction(context, ({ get, putRecord, createSecret }): SaveHostResult => {
+    const hosts = get(hostsAtom);
+    const storedHost = hosts.get(fields.id);
+    const error = findRouteError(fields, hosts);
+    if (error) {
+      return { status: 'invalidRoute', error };
+    }
+    if (!storedHost && !canAddHosts(get, 1)) {
+      return { status: 'hostLimit' };
+    }
+    const keptSecretRef = password === null ? null : (storedHost?.secretRef ?? null);
+    const host: Host = {
+      ...fields,
+      // The folder or the key can be deleted while the draft is open.
+      folderId: getExistingId(fields.folderId, get(foldersAtom)),
+      keyId: getExistingId(fields.keyId, get(keysAtom)),
+      secretRef: typeof password === 'string' ? createSecret(password) : keptSecretRef,
+      pinned: storedHost?.pinned ?? false,
+      lastUsedAt: storedHost?.lastUsedAt ?? null,
+      createdAt: storedHost?.createdAt ?? new Date().toISOString(),
+    };
+    putRecord(hostCollection, host);
+    return { status: 'saved', host };
+  });
+}
+
+export function duplicateHost(context: AppContext, hostId: string): Promise<AddHostResult> {
+  return runTransaction<AddHostResult>(context, async ({ get, putRecord, createSecret }) => {
+    const hosts = get(hostsAtom);
+    const original = hosts.get(hostId);
+    if (!original) {
+      throw new Error(`hostId ${hostId} does not exist`);
+    }
+    if (!canAddHosts(get, 1)) {
+      return { status: 'hostLimit' };
+    }
+    const password = await readSecret(context, original.secretRef);
+    const host: Host = {
+      ...original,
+      id: createId(context),
+      label: getCopyName(getHostName(original), [...hosts.values()].map(getHostName)),
+      secretRef: password === null ? null : createSecret(password),
+      pinned: false,
+      lastUsedAt: null,
+      createdAt: new Date().toISOString(),
+    };
+    putRecord(hostCollection, host);
+    return { status: 'saved', host };
+  });
+}
+
+/** Dependents keep their `jumpHostId`, so that they refuse to connect instead of going direct. */
+export function deleteHost(context: AppContext, hostId: string): Promise<void> {
+  return runTransaction(context, ({ removeRecord }) => removeRecord(hostCollection, hostId));
+}
+
+export function moveHost(
+  context: AppContext,
+  hostId: string,
+  folderId: string | null,
+): Promise<void> {
+  return updateHost(context, hostId, ({ get }) => ({
+    folderId: getExistingId(folderId, get(foldersAtom)),
+  }));
+}
+
+export function setHostPinned(context: AppContext, hostId: string, pinned: boolean): Promise<void> {
+  return updateHost(context, hostId, () => ({ pinned }));
+}
+
+export function markHostUsed(context: AppContext, hostId: string): Promise<void> {
+  return updateHost(context, hostId, () => ({ lastUsedAt: new Date().toISOString() }));
+}
+
+export function saveHostPassword(
+  context: AppContext,
+  hostId: string,
+  password: string,
+): Promise<void> {
+  return updateHost(context, hostId, ({ createSecret }) => ({ secretRef: createSecret(password) }));
+}
+
+/** Does nothing when the host no longer exists. */
+function updateHost(
+  context: AppContext,
+  hostId: string,
+  getChanges: (transaction: Transaction) => Partial<Host>,
+): Promise<void> {
+  return runTransaction(context, (transaction) => {
+    const host = transaction.get(hostsAtom).get(hostId);
+    if (host) {
+      transaction.putRecord(hostCollection, { ...host, ...getChanges(transaction) });
+    }
+  });
+}
+
+function getExistingId(id: string | null, records: ReadonlyMap<string, unknown>): string | null {
+  return id !== null && records.has(id) ? id : null;
+}

@@ -1,0 +1,31 @@
+import { type SshServer, type SshServerOptions, startSshServer } from './ssh-server';
+import { startTcpProxy, type TcpProxy, type TcpProxyOptions } from './tcp-proxy';
+
+interface Stoppable {
+  stop(): Promise<void> | void;
+}
+
+/** Servers that stop together, at the end of a test, a benchmark or `npm run dev:live`. */
+export class ServerGroup {
+  private readonly members: Stoppable[] = [];
+
+  add<Member extends Stoppable>(member: Member): Member {
+    this.members.push(member);
+    return member;
+  }
+
+  async startSshServer(options?: SshServerOptions): Promise<SshServer> {
+    return this.add(await startSshServer(options));
+  }
+
+  async startTcpProxy(options: TcpProxyOptions): Promise<TcpProxy> {
+    return this.add(await startTcpProxy(options));
+  }
+
+  /** Stops the members in reverse order. The group can then be used again. */
+  async stop(): Promise<void> {
+    for (const member of this.members.splice(0).reverse()) {
+      await member.stop();
+    }
+  }
+}

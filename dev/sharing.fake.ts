@@ -1,0 +1,19 @@
+import type { Sharing } from '@/services/sharing';
+
+export class FakeSharing implements Sharing {
+  readonly sharedTexts: string[] = [];
+  readonly sharedPaths: string[] = [];
+  readonly openedUrls: string[] = [];
+
+  async shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
+  }
+
+  async shareFile(path: string): Promise<void> {
+    this.sharedPaths.push(path);
+  }
+
+  async openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
+  }
+}

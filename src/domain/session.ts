@@ -1,0 +1,4 @@
+export type SessionKind = 'ssh' | 'sftp' | 'rdp';
+
+export type SessionState =
+  'connecting' | 'verifying' | 'authenticating' | 'open' | 'closed' | 'failed';

@@ -1,0 +1,32 @@
+import type { Theme } from '../theme';
+
+export const rosePineDawn: Theme = {
+  id: 'rose-pine-dawn',
+  name: 'Rosé Pine Dawn',
+  colorScheme: 'light',
+  credit: 'Rosé Pine, MIT',
+  colors: {
+    background: '#f4ede8',
+    card: '#fffaf3',
+    inset: '#ebe2da',
+    raised: '#ffffff',
+    border: '#e4dcd6',
+    foreground: '#464261',
+    muted: '#66627f',
+    primary: '#286983',
+    onPrimary: '#ffffff',
+    success: '#35705f',
+    warning: '#8d5a0f',
+    destructive: '#a34862',
+  },
+  terminal: {
+    background: '#faf4ed',
+    foreground: '#575279',
+    cursor: '#286983',
+    // prettier-ignore
+    ansi: [
+      '#f2e9e1', '#b4637a', '#286983', '#ea9d34', '#56949f', '#907aa9', '#d7827e', '#575279',
+      '#9893a5', '#b4637a', '#286983', '#ea9d34', '#56949f', '#907aa9', '#d7827e', '#575279',
+    ],
+  },
+};

@@ -1,0 +1,50 @@
+import { parseHexColor } from './color';
+import { getTheme, THEMES } from './themes';
+
+const TEXT_ROLES = ['foreground', 'muted', 'primary', 'success', 'warning', 'destructive'];
+
+function getLuminance(hexColor) {
+  const [red, green, blue] = parseHexColor(hexColor).map((channel) => {
+    const value = channel / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrastRatio(first, second) {
+  const luminances = [getLuminance(first), getLuminance(second)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+describe.each(THEMES)('$name', ({ colors, terminal }) => {
+  it.each(['background', 'card'])('reaches 4.5:1 with every text role on %s', (surface) => {
+    const failingRoles = TEXT_ROLES.filter(
+      (role) => getContrastRatio(colors[role], colors[surface]) < 4.5,
+    );
+    expect(failingRoles).toEqual([]);
+  });
+
+  it('reaches 4.5:1 with onPrimary on primary', () => {
+    expect(getContrastRatio(colors.onPrimary, colors.primary)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('reaches 4.5:1 with foreground on raised', () => {
+    expect(getContrastRatio(colors.foreground, colors.raised)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('reaches 4.5:1 in the terminal', () => {
+    expect(getContrastRatio(terminal.foreground, terminal.background)).toBeGreaterThanOrEqual(4.5);
+  });
+});
+
+describe('THEMES', () => {
+  it('has 13 distinct ids', () => {
+    expect(new Set(THEMES.map((theme) => theme.id)).size).toBe(13);
+  });
+});
+
+describe('getTheme', () => {
+  it('returns Fairlead Dark for an unknown id', () => {
+    expect(getTheme('unknown').id).toBe('fairlead-dark');
+  });
+});

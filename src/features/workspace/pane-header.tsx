@@ -1,0 +1,71 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { getHostName } from '@/domain/host';
+import type { Session } from '@/sessions/connection/session';
+import { activatePane, closePane, togglePaneMaximized } from '@/sessions/workspace/panes';
+import type { Tab } from '@/sessions/workspace/workspace-state';
+import { useAppContext } from '@/state/app-context';
+import { SessionStatusDot } from './session-status-dot';
+
+interface PaneHeaderProps {
+  session: Session;
+  tab: Tab;
+}
+
+export function PaneHeader({ session, tab }: PaneHeaderProps): ReactElement {
+  const context = useAppContext();
+  const host = session.hops.at(-1)?.host;
+  const jumpHost = session.hops.at(-2)?.host;
+  const detail = jumpHost ? `via ${getHostName(jumpHost)}` : host?.label && host.address;
+  const hasButtons = tab.layout.type === 'split' && tab.activeSessionId === session.id;
+
+  return (
+    <View className="h-9 flex-row items-center bg-card">
+      <Pressable
+        role="button"
+        onPress={() => activatePane(context, session.id)}
+        className="h-full flex-1 flex-row items-center gap-2 overflow-hidden pl-3 pr-1 active:opacity-70"
+      >
+        <SessionStatusDot state={session.state} />
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="shrink text-[13px]"
+        >
+          {host && getHostName(host)}
+        </Text>
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1"
+        >
+          {detail}
+        </Text>
+      </Pressable>
+      {hasButtons && (
+        <>
+          <IconButton
+            label={tab.isMaximized ? 'Restore panes' : 'Maximise pane'}
+            icon={tab.isMaximized ? Minimize2 : Maximize2}
+            iconSize={15}
+            onPress={() => togglePaneMaximized(context, session.id)}
+          />
+          <IconButton
+            label="Close pane"
+            icon={X}
+            iconSize={17}
+            onPress={() => closePane(context, session.id)}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { useAtomValue } from 'jotai';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useDialogs } from '@/components/ui/dialogs';
+import { IconButton } from '@/components/ui/icon-button';
+import { useLayout } from '@/components/ui/use-layout';
+import {
+  activeTabAtom,
+  tabSummariesAtom,
+  type Tab,
+  type TabSummary,
+} from '@/sessions/workspace/workspace-state';
+import { useAppContext } from '@/state/app-context';
+import { getSessionView } from './session-views';
+import { TabPill } from './tab-pill';
+import { promptNewTab } from './workspace-commands';
+import { TAB_STRIP_HEIGHT } from './workspace-geometry';
+import { showMoreMenu, showSplitMenu } from './workspace-menus';
+
+/** The part of the previous tab that stays in view when the strip scrolls to the active tab. */
+const SCROLL_MARGIN = 24;
+
+/** `onBack` adds a Back button, for a workspace that covers the navigator. */
+export function TabStrip({ onBack }: { onBack?: () => void }): ReactElement {
+  const context = useAppContext();
+  const { isCompact } = useLayout();
+  const summaries = useAtomValue(tabSummariesAtom);
+  const activeTab = useAtomValue(activeTabAtom);
+  const activeSummary = summaries.find(({ id }) => id === activeTab?.id);
+
+  const scrollView = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
+  const activeOffset = activeTab ? tabOffsets[activeTab.id] : undefined;
+  useEffect(() => {
+    if (activeOffset !== undefined) {
+      scrollView.current?.scrollTo({ x: Math.max(activeOffset - SCROLL_MARGIN, 0) });
+    }
+  }, [activeOffset]);
+
+  return (
+    <View className="flex-row items-center px-1" style={{ height: TAB_STRIP_HEIGHT }}>
+      {onBack && <IconButton label="Back" icon={ChevronLeft} iconSize={22} onPress={onBack} />}
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        className="flex-1"
+        contentContainerClassName="items-center pl-1.5"
+      >
+        {activeTab && (
+          <View role="tablist" aria-label="Sessions" className="flex-row gap-1">
+            {summaries.map((summary) => (
+              <TabPill
+                key={summary.id}
+                tab={summary}
+                isActive={summary === activeSummary}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setTabOffsets((offsets) => ({ ...offsets, [summary.id]: layout.x }))
+                }
+              />
+            ))}
+          </View>
+        )}
+        {activeTab && !isCompact && (
+          <IconButton label="New tab" icon={Plus} onPress={() => void promptNewTab(context)} />
+        )}
+      </ScrollView>
+      {activeTab && activeSummary && <TabToolbar tab={activeTab} summary={activeSummary} />}
+    </View>
+  );
+}
+
+function TabToolbar({ tab, summary }: { tab: Tab; summary: TabSummary }): ReactElement {
+  const context = useAppContext();
+  const dialogs = useDialogs();
+  const { isCompact } = useLayout();
+  const { isSplittable, listActions } = getSessionView(tab.kind);
+  const actions = isCompact ? [] : listActions(context, dialogs, tab.activeSessionId);
+
+  return (
+    <View className={isCompact ? 'flex-row' : 'flex-row gap-1 pr-1.5'}>
+      {actions
+        .filter((action) => action.isInToolbar)
+        .map(({ title, icon, disabled, onSelect }) => (
+          <IconButton
+            key={title}
+            label={title}
+            icon={icon}
+            disabled={disabled}
+            onPress={onSelect}
+          />
+        ))}
+      {isSplittable && (
+        <IconButton
+          label="Split"
+          icon={isCompact ? Rows2 : Columns2}
+          onPress={() => showSplitMenu(context, dialogs, tab)}
+        />
+      )}
+      <IconButton
+        label="More"
+        icon={Ellipsis}
+        onPress={() => showMoreMenu(context, dialogs, summary, tab.activeSessionId)}
+      />
+    </View>
+  );
+}

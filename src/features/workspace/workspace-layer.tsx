@@ -1,0 +1,134 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useBackHandler } from '@/components/ui/use-back-handler';
+import { useLayout } from '@/components/ui/use-layout';
+import { listSessionIds, type Frame } from '@/domain/split-layout';
+import { getKeyBarHeight, KeyBar } from '@/features/terminal/key-bar/key-bar';
+import { sessionsAtom } from '@/sessions/connection/session-atoms';
+import { watchInterruptions } from '@/sessions/interruptions';
+import {
+  activeTabAtom,
+  showRequestCountAtom,
+  tabsAtom,
+  type Tab,
+} from '@/sessions/workspace/workspace-state';
+import { useAppContext } from '@/state/app-context';
+import { MOTION_DURATION_MS } from '@/theme/tokens';
+import { EmptyWorkspace } from './empty-workspace';
+import { HideableView } from './hideable-view';
+import { HostListHandle } from './host-list-handle';
+import { getSessionView } from './session-views';
+import { TabPanes } from './tab-panes';
+import { TabStrip } from './tab-strip';
+import { useHasHardwareKeyboard } from './use-hardware-keyboard';
+import { useWorkspacePlacement } from './use-workspace-placement';
+import { workspaceCoverageAtom } from './workspace-coverage';
+import { getPaneArea } from './workspace-geometry';
+
+interface WorkspaceLayerProps {
+  isHostsTab: boolean;
+  /** Called when a tab is opened or shown while another screen is in front. */
+  onShowHostsTab: () => void;
+}
+
+/** Every open session, in a layer above the navigator. It is hidden but never unmounted. */
+export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerProps): ReactElement {
+  const context = useAppContext();
+  const layout = useLayout();
+  const tabs = useAtomValue(tabsAtom);
+  const activeTab = useAtomValue(activeTabAtom);
+  const sessions = useAtomValue(sessionsAtom);
+  const hasHardwareKeyboard = useHasHardwareKeyboard();
+  const { isCollapsed, setIsCollapsed, isShown, isFullScreen, coverage, edges, edge, width } =
+    useWorkspacePlacement(isHostsTab);
+  // A keyboard that belongs to another screen must not resize the hidden terminals.
+  const systemKeyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = isShown ? systemKeyboardHeight : 0;
+  const showHostList = (): void => setIsCollapsed(false);
+
+  useEffect(() => watchInterruptions(context), [context]);
+  useBackHandler(showHostList, coverage === 'navigator');
+
+  const setCoverage = useSetAtom(workspaceCoverageAtom);
+  useEffect(() => setCoverage(coverage), [coverage, setCoverage]);
+
+  const handleShowRequest = useEffectEvent(() => !isHostsTab && onShowHostsTab());
+  useEffect(() => context.store.sub(showRequestCountAtom, () => handleShowRequest()), [context]);
+
+  // Only the position is animated. The width changes once, so each terminal resizes once.
+  const edgeX = useSharedValue(edge);
+  useEffect(() => edgeX.set(withTiming(edge, { duration: MOTION_DURATION_MS })), [edge, edgeX]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: edgeX.get() }] }));
+
+  function hasKeyBar(tab: Tab): boolean {
+    const sessionIds = listSessionIds(tab.layout);
+    const hasOpenPane = sessions.some(
+      ({ id, state }) => state === 'open' && sessionIds.includes(id),
+    );
+    return getSessionView(tab.kind).hasKeyBar && hasOpenPane && !hasHardwareKeyboard;
+  }
+
+  function getTabArea(tab: Tab): Frame {
+    if (getSessionView(tab.kind).isFullScreen && (isFullScreen || tab !== activeTab)) {
+      return { left: 0, top: 0, width: layout.width, height: layout.height };
+    }
+    return getPaneArea(layout, {
+      workspaceWidth: width,
+      isHostListCollapsed: isCollapsed,
+      keyboardHeight,
+      keyBarHeight: hasKeyBar(tab) ? getKeyBarHeight(layout) : 0,
+    });
+  }
+
+  const { insets } = layout;
+  const paddingLeft = coverage === 'navigator' ? insets.left : 0;
+
+  return (
+    <HideableView isVisible={isHostsTab} style={StyleSheet.absoluteFill}>
+      <Animated.View
+        collapsable={false}
+        aria-hidden={!isShown}
+        style={[StyleSheet.absoluteFill, slideStyle]}
+      >
+        <View collapsable={false} className="flex-1 bg-background">
+          {edge > 0 && (
+            <View className="absolute bottom-0 w-px bg-border" style={{ top: insets.top }} />
+          )}
+          <View
+            className="flex-1"
+            style={{ width, paddingTop: insets.top, paddingLeft, paddingRight: insets.right }}
+          >
+            {!isFullScreen && (
+              <TabStrip onBack={coverage === 'navigator' ? showHostList : undefined} />
+            )}
+            {!activeTab && <EmptyWorkspace />}
+          </View>
+          {tabs.map((tab) => (
+            <TabPanes
+              key={tab.id}
+              tab={tab}
+              area={getTabArea(tab)}
+              isActiveTab={tab === activeTab}
+              isWorkspaceShown={isShown}
+            />
+          ))}
+        </View>
+      </Animated.View>
+      {isHostsTab && !isFullScreen && (
+        <HostListHandle
+          isCollapsed={isCollapsed}
+          edges={edges}
+          edgeX={edgeX}
+          centerY={(layout.height - keyboardHeight) / 2}
+          onCollapsedChange={setIsCollapsed}
+        />
+      )}
+      {isShown && activeTab && hasKeyBar(activeTab) && (
+        <KeyBar sessionId={activeTab.activeSessionId} />
+      )}
+    </HideableView>
+  );
+}

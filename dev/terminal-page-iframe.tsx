@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import type { TerminalPageViewProps } from '@/services/terminal-page-view';
+import page from '../terminal-page/dist/page.json';
+
+// The object that react-native-webview injects. It precedes the page's content security policy.
+const BRIDGE_SCRIPT = `<script>
+  window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, '*') };
+</script>`;
+
+const HTML = page.html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);
+
+/** Runs the shipped page in a sandboxed iframe, with the same string messages as a WebView. */
+export function IframeTerminalPage({ ref, onMessage }: TerminalPageViewProps): ReactElement {
+  const iframeRef = useRef<HTMLIFrameElement>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      postMessage: (message) => iframeRef.current?.contentWindow?.postMessage(message, '*'),
+      focus: () => iframeRef.current?.focus({ preventScroll: true }),
+    }),
+    [],
+  );
+
+  const handleMessage = useEffectEvent(({ source, data }: MessageEvent) => {
+    if (source === iframeRef.current?.contentWindow && typeof data === 'string') {
+      onMessage(data);
+    }
+  });
+  useEffect(() => {
+    const listener = (event: MessageEvent): void => handleMessage(event);
+    window.addEventListener('message', listener);
+    return () => window.removeEventListener('message', listener);
+  }, []);
+
+  return (
+    <iframe
+      ref={iframeRef}
+      title="Terminal"
+      sandbox="allow-scripts"
+      srcDoc={HTML}
+      style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }}
+    />
+  );
+}

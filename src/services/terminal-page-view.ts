@@ -1,0 +1,15 @@
+import type { Ref } from 'react';
+
+export interface TerminalPageHandle {
+  postMessage(message: string): void;
+  /** Gives the native view keyboard focus, which a script in the page cannot do. */
+  focus(): void;
+}
+
+/** The props of the view that shows the page built from `terminal-page/`. It fills its parent. */
+export interface TerminalPageViewProps {
+  ref: Ref<TerminalPageHandle>;
+  onMessage: (message: string) => void;
+  /** The system ended the page's process. The view is unusable and must be mounted again. */
+  onTerminated: () => void;
+}

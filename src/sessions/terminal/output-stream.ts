@@ -1,0 +1,94 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { base64 } from '@scure/base';
+import type { AppMessage } from '@/domain/terminal-messages';
+import { ReplayBuffer } from './replay-buffer';
+
+/** With these limits the page always has data to parse, and little is left to draw after Ctrl+C. */
+export const MAX_MESSAGE_BYTES = 64 * 1024;
+export const MAX_MESSAGES_IN_FLIGHT = 4;
+
+type ParsedCallback = (byteCount: number) => void;
+
+interface Chunk {
+  bytes: Uint8Array;
+  isStale: boolean;
+  onParsed?: ParsedCallback;
+}
+
+/**
+ * Carries a terminal's output to its page, in order and with flow control. The queue is bounded by
+ * the engine, which stops reading a channel until `onParsed` acknowledges its bytes.
+ */
+export class OutputStream {
+  private readonly replayBuffer = new ReplayBuffer();
+  private queue: Chunk[] = [];
+  private messagesInFlight: { bytes: Uint8Array; chunks: Chunk[] }[] = [];
+  private postMessage: ((message: AppMessage) => void) | null = null;
+
+  write(bytes: Uint8Array, onParsed?: ParsedCallback): void {
+    let offset = 0;
+    do {
+      const part = bytes.subarray(offset, offset + MAX_MESSAGE_BYTES);
+      this.queue.push({ bytes: part, isStale: false, onParsed });
+      offset += MAX_MESSAGE_BYTES;
+    } while (offset < bytes.length);
+    this.flush();
+  }
+
+  /** Starts sending to an empty page. What an earlier page received is sent again, as stale. */
+  attach(postMessage: (message: AppMessage) => void): void {
+    const sentChunks = [
+      ...this.replayBuffer.drain().map((bytes) => ({ bytes })),
+      ...this.messagesInFlight.flatMap((message) => message.chunks),
+    ];
+    this.queue = [...sentChunks.map((chunk) => ({ ...chunk, isStale: true })), ...this.queue];
+    this.messagesInFlight = [];
+    this.postMessage = postMessage;
+    this.flush();
+  }
+
+  detach(): void {
+    this.postMessage = null;
+  }
+
+  /** Keeps the answers to an ended shell's queries from reaching the next shell. */
+  markQueueStale(): void {
+    this.queue = this.queue.map((chunk) => ({ ...chunk, isStale: true }));
+  }
+
+  /** `privateModes` are the page's modes after it parsed the oldest message in flight. */
+  handleParsed(privateModes: number[]): void {
+    const message = this.messagesInFlight.shift();
+    if (!message) {
+      return;
+    }
+    this.replayBuffer.append(message.bytes, privateModes);
+    for (const chunk of message.chunks) {
+      chunk.onParsed?.(chunk.bytes.length);
+    }
+    this.flush();
+  }
+
+  private flush(): void {
+    while (this.postMessage && this.messagesInFlight.length < MAX_MESSAGES_IN_FLIGHT) {
+      const isStale = this.queue[0]?.isStale;
+      if (isStale === undefined) {
+        return;
+      }
+      const chunks = this.takeChunks(isStale);
+      const bytes = concatBytes(...chunks.map((chunk) => chunk.bytes));
+      this.messagesInFlight.push({ bytes, chunks });
+      this.postMessage({ type: 'output', data: base64.encode(bytes), isStale });
+    }
+  }
+
+  /** Removes the leading chunks that fit in one message and have the given `isStale`. */
+  private takeChunks(isStale: boolean): Chunk[] {
+    let byteCount = 0;
+    const endIndex = this.queue.findIndex((chunk) => {
+      byteCount += chunk.bytes.length;
+      return chunk.isStale !== isStale || byteCount > MAX_MESSAGE_BYTES;
+    });
+    return this.queue.splice(0, endIndex === -1 ? this.queue.length : endIndex);
+  }
+}

@@ -1,0 +1,62 @@
+import { needsPasteConfirmation } from '@/domain/key-encoding';
+import type { FindStep } from '@/domain/terminal-messages';
+import type { AppContext } from '@/state/app-context';
+import { sendInput } from './terminal-input';
+import { getInputModes, getTerminal, postToPage, updateOverlays } from './terminal-state';
+
+export function showKeyboard(context: AppContext, sessionId: string): void {
+  getTerminal(context, sessionId)?.page?.focus();
+  postToPage(context, sessionId, { type: 'showKeyboard' });
+}
+
+export function hideKeyboard(context: AppContext, sessionId: string): void {
+  postToPage(context, sessionId, { type: 'hideKeyboard' });
+}
+
+/** Pastes `text`, or holds it for the user's confirmation if it would run commands at once. */
+export function pasteText(context: AppContext, sessionId: string, text: string): void {
+  const terminal = getTerminal(context, sessionId);
+  if (!terminal?.shell || text === '') {
+    return;
+  }
+  if (needsPasteConfirmation(text, getInputModes(terminal))) {
+    updateOverlays(context, sessionId, { pendingPaste: text });
+  } else {
+    sendInput(context, sessionId, { kind: 'paste', text });
+  }
+}
+
+export async function pasteClipboard(context: AppContext, sessionId: string): Promise<void> {
+  postToPage(context, sessionId, { type: 'clearSelection' });
+  pasteText(context, sessionId, await context.services.clipboard.readText());
+}
+
+export function copySelection(context: AppContext, sessionId: string): void {
+  const terminal = getTerminal(context, sessionId);
+  if (terminal?.page) {
+    terminal.isCopyPending = true;
+    postToPage(context, sessionId, { type: 'readSelection' });
+  }
+}
+
+export function selectAll(context: AppContext, sessionId: string): void {
+  postToPage(context, sessionId, { type: 'selectAll' });
+}
+
+export function openFind(context: AppContext, sessionId: string): void {
+  updateOverlays(context, sessionId, { isFindOpen: true });
+}
+
+export function findText(
+  context: AppContext,
+  sessionId: string,
+  query: string,
+  step: FindStep,
+): void {
+  postToPage(context, sessionId, { type: 'find', query, step });
+}
+
+export function closeFind(context: AppContext, sessionId: string): void {
+  updateOverlays(context, sessionId, { isFindOpen: false, findResult: null });
+  postToPage(context, sessionId, { type: 'endFind' });
+}

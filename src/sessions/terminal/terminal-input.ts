@@ -1,0 +1,55 @@
+import { atom } from 'jotai';
+import { encodeInput, type KeyModifiers, type TerminalInput } from '@/domain/key-encoding';
+import type { AppContext } from '@/state/app-context';
+import { applyStickyModifiers } from './sticky-modifiers';
+import { getInputModes, getTerminal, postToPage } from './terminal-state';
+
+type InputListener = (sessionId: string, input: TerminalInput) => void;
+
+const inputListenersAtom = atom<InputListener[]>([]);
+
+/** Observes all user input, after sticky modifiers. Terminal replies are not input. */
+export function subscribeToInput({ store }: AppContext, listener: InputListener): () => void {
+  store.set(inputListenersAtom, (listeners) => [...listeners, listener]);
+  return () => {
+    store.set(inputListenersAtom, (listeners) => listeners.filter((other) => other !== listener));
+  };
+}
+
+/** Encodes `input` for the session's modes and sends it, without notifying listeners. */
+export function writeInput(context: AppContext, sessionId: string, input: TerminalInput): void {
+  const terminal = getTerminal(context, sessionId);
+  terminal?.shell?.writeInput(encodeInput(input, getInputModes(terminal)));
+}
+
+/** The one path of user input. Input for a session that is not open is discarded, never queued. */
+export function submitInput(context: AppContext, sessionId: string, input: TerminalInput): void {
+  if (!getTerminal(context, sessionId)?.shell) {
+    return;
+  }
+  const modifiedInput = applyStickyModifiers(context, input);
+  writeInput(context, sessionId, modifiedInput);
+  for (const listener of context.store.get(inputListenersAtom)) {
+    listener(sessionId, modifiedInput);
+  }
+}
+
+/** Submits input that did not come from the page, and lets the page scroll to the cursor. */
+export function sendInput(context: AppContext, sessionId: string, input: TerminalInput): void {
+  submitInput(context, sessionId, input);
+  postToPage(context, sessionId, { type: 'inputSent' });
+}
+
+/** `key` is a `NamedKey` or one character. */
+export function sendKey(
+  context: AppContext,
+  sessionId: string,
+  key: string,
+  modifiers: KeyModifiers = {},
+): void {
+  sendInput(context, sessionId, { kind: 'key', key, modifiers });
+}
+
+export function sendText(context: AppContext, sessionId: string, text: string): void {
+  sendInput(context, sessionId, { kind: 'text', text });
+}

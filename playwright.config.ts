@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+
+import { findCommand } from './dev/servers/system-packages';
+import { listScreenVariants, SCREEN_SIZES } from './test/screenshots/support/screen-variants';
+
+export default defineConfig({
+  globalSetup: './test/e2e/support/serve-dev-entry.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    // The global setup assigns this when it is unset, before the workers read this file.
+    baseURL: process.env.FAIRLEAD_DEV_URL,
+    actionTimeout: 30_000,
+    colorScheme: 'dark',
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: process.env.FAIRLEAD_CHROMIUM_PATH ?? findCommand('chromium', 'chromium'),
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e', use: { viewport: SCREEN_SIZES['tablet-landscape'] } },
+    ...listScreenVariants().map(({ name, viewport, colorScheme }) => ({
+      name: `screenshots-${name}`,
+      testDir: 'test/screenshots',
+      metadata: { variantName: name },
+      use: { viewport, colorScheme },
+    })),
+  ],
+});

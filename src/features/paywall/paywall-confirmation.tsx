@@ -1,0 +1,49 @@
+import { useAtomValue } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { entitlementAtom } from '@/state/entitlement';
+import { useTheme } from '@/theme/theme-context';
+import { LicenceNotice } from './licence-notice';
+import { getLicenceDetails } from './licence-text';
+import { PaywallLayout } from './paywall-layout';
+import { PaywallLinks } from './paywall-links';
+import { useStoreActions } from './use-store-actions';
+
+interface PaywallConfirmationProps {
+  title: string;
+  onClose: () => void;
+}
+
+export function PaywallConfirmation({ title, onClose }: PaywallConfirmationProps): ReactElement {
+  const { colors } = useTheme();
+  const entitlement = useAtomValue(entitlementAtom);
+  const actions = useStoreActions();
+
+  return (
+    <PaywallLayout
+      title={title}
+      subtitle={'Thank you for supporting Fairlead.\nSave as many hosts as you need.'}
+      logoBadge={
+        <View className="absolute -bottom-1.5 -right-2 h-7 w-7 items-center justify-center rounded-full border-2 border-background bg-success">
+          <Check size={16} color={colors.background} />
+        </View>
+      }
+      notice={actions.notice && <Notice {...actions.notice} />}
+      action={<Button title="Done" onPress={onClose} />}
+      links={<PaywallLinks actions={actions} />}
+      onClose={onClose}
+    >
+      <LicenceNotice />
+      <Card>
+        {getLicenceDetails(entitlement).map((detail) => (
+          <Row key={detail.title} {...detail} />
+        ))}
+      </Card>
+    </PaywallLayout>
+  );
+}

@@ -1,0 +1,72 @@
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { useToast } from '@/components/ui/toast';
+import { getHostName } from '@/domain/host';
+import { describeCloseReason } from '@/sessions/connection/close-text';
+import type { Session } from '@/sessions/connection/session';
+import { cancelSession, connectSession } from '@/sessions/connection/session-lifecycle';
+import { useAppContext } from '@/state/app-context';
+import { ClosedBanner } from './closed-banner';
+import { ConnectionFailed } from './connection-failed';
+import { ConnectionOutcome } from './connection-outcome';
+import { ConnectionProgress } from './connection-progress';
+import { useSession } from './use-session';
+
+interface ConnectionOverlayProps {
+  sessionId: string;
+  /** Removes the pane. */
+  onClose: () => void;
+}
+
+/** Covers its parent with the state of a session that is not open. */
+export function ConnectionOverlay({
+  sessionId,
+  onClose,
+}: ConnectionOverlayProps): ReactElement | null {
+  const context = useAppContext();
+  const session = useSession(sessionId);
+  useUnsavedSecretToast(session);
+
+  if (!session || session.state === 'open') {
+    return null;
+  }
+  if (session.failure) {
+    return <ConnectionFailed session={session} failure={session.failure} onClose={onClose} />;
+  }
+  if (!session.closeReason) {
+    const cancel = (): void => {
+      cancelSession(context, sessionId);
+      if (!session.hasOpened) {
+        onClose();
+      }
+    };
+    return <ConnectionProgress session={session} onCancel={cancel} />;
+  }
+
+  const hosts = session.hops.map(({ host }) => host);
+  const reason = describeCloseReason(session.closeReason, hosts);
+  const reconnect = (): void => connectSession(context, sessionId);
+  if (session.hasOpened) {
+    return <ClosedBanner reason={reason} onReconnect={reconnect} />;
+  }
+  return (
+    <ConnectionOutcome session={session} title="Not connected" message={reason}>
+      <ButtonRow>
+        <Button title="Close" variant="secondary" onPress={onClose} />
+        <Button title="Try again" onPress={reconnect} />
+      </ButtonRow>
+    </ConnectionOutcome>
+  );
+}
+
+function useUnsavedSecretToast(session: Session | null): void {
+  const toast = useToast();
+  const host = session?.hops.find((hop) => hop.hasUnsavedSecret)?.host;
+  const hostName = host && getHostName(host);
+  useEffect(() => {
+    if (hostName !== undefined) {
+      toast.showError(`What you typed for ${hostName} couldn’t be saved. You’ll be asked again.`);
+    }
+  }, [hostName, toast]);
+}

@@ -1,0 +1,47 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { useLayout } from '@/components/ui/use-layout';
+import { connectionPrompts } from '@/sessions/connection/connection-prompts';
+import type { Session } from '@/sessions/connection/session';
+import { HopList } from './hop-list';
+import { getHopRows } from './hop-rows';
+import { PaneCover } from './pane-cover';
+import { ServerBanner } from './server-banner';
+
+interface ConnectionProgressProps {
+  session: Session;
+  onCancel: () => void;
+}
+
+export function ConnectionProgress({ session, onCancel }: ConnectionProgressProps): ReactElement {
+  const { isCompact } = useLayout();
+  const request = useAtomValue(connectionPrompts.currentAtom)?.request;
+  const currentHop = session.hops.find(({ step }) => step !== 'ready');
+  const isPrompting = request !== undefined && request.route.host.id === currentHop?.host.id;
+  const hasChangedKey =
+    isPrompting && request.type === 'hostKey' && request.verdict.status === 'changed';
+  const bannerHop = session.hops.filter(({ banner }) => banner !== null).at(-1);
+
+  return (
+    <PaneCover isTopAligned={isCompact && isPrompting}>
+      <View className="w-full max-w-[340px] self-center px-3 py-2">
+        <HopList rows={getHopRows(session, hasChangedKey)} />
+      </View>
+      {/* An open prompt shows the banner and has its own Cancel. */}
+      {!isPrompting && bannerHop?.banner ? (
+        <ServerBanner host={bannerHop.host} text={bannerHop.banner} />
+      ) : null}
+      {!isPrompting && (
+        <Button
+          title="Cancel"
+          variant="secondary"
+          size="small"
+          onPress={onCancel}
+          className="min-w-32 self-center"
+        />
+      )}
+    </PaneCover>
+  );
+}

@@ -1,0 +1,45 @@
+import { SshError, type SshErrorCode } from '@/services/ssh-client';
+
+/** Every code has one row in failure-text.ts. */
+export type FailureCode =
+  | SshErrorCode
+  | 'hostMissing'
+  | 'jumpHostMissing'
+  | 'jumpHostNotSsh'
+  | 'jumpChainLoops'
+  | 'jumpChainTooLong'
+  | 'hostKeyChanged'
+  | 'trustUnreadable'
+  | 'trustNotSaved'
+  | 'keyMissing'
+  | 'keyUnreadable'
+  | 'keyRejected'
+  | 'passwordRejected'
+  | 'answerRejected'
+  | 'passwordOrAnswerRejected'
+  | 'noAuthMethod'
+  | 'unexpected';
+
+export interface ConnectionFailure {
+  code: FailureCode;
+  /** The hop that was being connected, as an index into the session's `hops`. */
+  hopIndex: number;
+}
+
+export class ConnectionError extends Error {
+  /** A null `hopIndex` means the hop that the catching code is connecting. */
+  constructor(
+    readonly code: FailureCode,
+    readonly hopIndex: number | null = null,
+  ) {
+    super(`Connection failed with code ${code}`);
+    this.name = 'ConnectionError';
+  }
+}
+
+export function toConnectionFailure(error: unknown, defaultHopIndex: number): ConnectionFailure {
+  if (error instanceof ConnectionError) {
+    return { code: error.code, hopIndex: error.hopIndex ?? defaultHopIndex };
+  }
+  return { code: error instanceof SshError ? error.code : 'unexpected', hopIndex: defaultHopIndex };
+}

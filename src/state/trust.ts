@@ -1,0 +1,40 @@
+import { atom } from 'jotai';
+import { findKnownHost, type TrustScope } from '@/domain/trust';
+import type { SshHostKey } from '@/services/ssh-client';
+import type { AppContext } from './app-context';
+import { knownHostCollection, knownHostsAtom, rdpCertPinCollection } from './collections';
+import { createId } from './ids';
+import { runTransaction } from './storage/transaction';
+import { unreadableRecordsAtom } from './storage/unreadable-records';
+
+export const hasUnreadableKnownHostsAtom = atom((get) =>
+  get(unreadableRecordsAtom).some(
+    ({ collectionName }) => collectionName === knownHostCollection.name,
+  ),
+);
+
+/** Stores `hostKey` as the only trusted key of `scope`. */
+export function saveKnownHost(
+  context: AppContext,
+  scope: TrustScope,
+  { keyType, fingerprintSha256 }: SshHostKey,
+): Promise<void> {
+  return runTransaction(context, ({ get, putRecord }) => {
+    putRecord(knownHostCollection, {
+      id: findKnownHost(get(knownHostsAtom), scope)?.id ?? createId(context),
+      hostPattern: scope.hostPort,
+      jumpChain: scope.jumpChain,
+      keyType,
+      fingerprintSha256,
+      addedAt: new Date().toISOString(),
+    });
+  });
+}
+
+export function removeKnownHost(context: AppContext, id: string): Promise<void> {
+  return runTransaction(context, ({ removeRecord }) => removeRecord(knownHostCollection, id));
+}
+
+export function removeRdpCertPin(context: AppContext, id: string): Promise<void> {
+  return runTransaction(context, ({ removeRecord }) => removeRecord(rdpCertPinCollection, id));
+}

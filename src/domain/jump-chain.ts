@@ -72,6 +72,11 @@ export function findRouteError(
   hosts: HostsById,
 ): RouteError | null {
   const chain = resolveJumpChain(host, hosts);
+  const jumpHost = host.jumpHostId === null ? undefined : hosts.get(host.jumpHostId);
+  if (chain.status === 'missing' && jumpHost) {
+    const message = `The route to ${getHostName(jumpHost)} has a missing jump host. Fix that first.`;
+    return { field: 'jumpHostId', message };
+  }
   if (chain.status !== 'resolved') {
     return { field: 'jumpHostId', message: JUMP_CHAIN_MESSAGES[chain.status] };
   }

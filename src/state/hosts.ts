@@ -1,18 +1,14 @@
 import { getHostName, type Host } from '@/domain/host';
+import type { HostDraft } from '@/domain/host-form';
 import { findRouteError, type RouteError } from '@/domain/jump-chain';
 import { getCopyName } from '@/domain/names';
 import type { AppContext } from './app-context';
-import { foldersAtom, hostCollection, hostsAtom, keysAtom } from './collections';
+import { hostCollection, hostsAtom, keysAtom } from './collections';
+import { stageDestination } from './folders';
 import { canAddHosts } from './host-limit';
 import { createId } from './ids';
 import { readSecret } from './secrets';
 import { runTransaction, type Transaction } from './storage/transaction';
-
-/** A new draft already has its `id`, so saving it twice stores one host. */
-export interface HostDraft extends Omit<Host, 'secretRef' | 'pinned' | 'lastUsedAt' | 'createdAt'> {
-  /** A string replaces the saved password, null removes it, and undefined keeps it. */
-  password?: string | null;
-}
 
 export type AddHostResult = { status: 'saved'; host: Host } | { status: 'hostLimit' };
 export type SaveHostResult = AddHostResult | { status: 'invalidRoute'; error: RouteError };
@@ -21,7 +17,8 @@ export function saveHost(
   context: AppContext,
   { password, ...fields }: HostDraft,
 ): Promise<SaveHostResult> {
-  return runTransaction(context, ({ get, putRecord, createSecret }): SaveHostResult => {
+  return runTransaction(context, (transaction): SaveHostResult => {
+    const { get, putRecord, createSecret } = transaction;
     const hosts = get(hostsAtom);
     const storedHost = hosts.get(fields.id);
     const error = findRouteError(fields, hosts);
@@ -34,9 +31,9 @@ export function saveHost(
     const keptSecretRef = password === null ? null : (storedHost?.secretRef ?? null);
     const host: Host = {
       ...fields,
-      // The folder or the key can be deleted while the draft is open.
-      folderId: getExistingId(fields.folderId, get(foldersAtom)),
-      keyId: getExistingId(fields.keyId, get(keysAtom)),
+      folderId: stageDestination(transaction, fields.folderId),
+      // The key can be deleted while the draft is open.
+      keyId: fields.keyId !== null && get(keysAtom).has(fields.keyId) ? fields.keyId : null,
       secretRef: typeof password === 'string' ? createSecret(password) : keptSecretRef,
       pinned: storedHost?.pinned ?? false,
       lastUsedAt: storedHost?.lastUsedAt ?? null,
@@ -82,8 +79,8 @@ export function moveHost(
   hostId: string,
   folderId: string | null,
 ): Promise<void> {
-  return updateHost(context, hostId, ({ get }) => ({
-    folderId: getExistingId(folderId, get(foldersAtom)),
+  return updateHost(context, hostId, (transaction) => ({
+    folderId: stageDestination(transaction, folderId),
   }));
 }
 
@@ -115,8 +112,4 @@ function updateHost(
       transaction.putRecord(hostCollection, { ...host, ...getChanges(transaction) });
     }
   });
-}
-
-function getExistingId(id: string | null, records: ReadonlyMap<string, unknown>): string | null {
-  return id !== null && records.has(id) ? id : null;
 }

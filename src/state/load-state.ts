@@ -8,7 +8,7 @@ import {
 } from './collections';
 import { deleteOrphanedSecrets, isSecretRef } from './secrets';
 import { initializeSettings, settingsRecord } from './settings';
-import type { Collection, StoreName } from './storage/collection';
+import { getStorageKey, type Collection, type StoreName } from './storage/collection';
 import { loadCollections } from './storage/load-collections';
 import { getStore } from './storage/stores';
 import { enqueueWrite } from './storage/write-queue';
@@ -50,7 +50,9 @@ async function erasePreviousInstallation(context: AppContext): Promise<void> {
     return;
   }
   // An uninstall also empties the key-value store. If it has records, only the marker was lost.
-  if ((await keyValueStore.listKeys()).length === 0) {
+  const keys = await keyValueStore.listKeys();
+  const keyPrefixes = COLLECTIONS.map((collection) => getStorageKey(collection, ''));
+  if (!keys.some((key) => keyPrefixes.some((prefix) => key.startsWith(prefix)))) {
     await eraseStore(context, 'keychain');
   }
   await installMarker.createFile();

@@ -1,0 +1,46 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+import { FolderIcon } from '@/components/host-icon';
+import { Text } from '@/components/ui/text';
+import type { FolderTreeRow } from '@/domain/host-tree';
+import { useAppContext } from '@/state/app-context';
+import { toggleFolder } from '@/state/folders';
+import { useTheme } from '@/theme/theme-context';
+import { formatCount } from '../library-text';
+import { getIndentation } from '../indentation';
+import { useFailureToast } from '../use-failure-toast';
+import { MENU_PRESS_PROPS, TreeItem } from './tree-item';
+import { useFolderActions } from './use-folder-actions';
+
+export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }: FolderTreeRow) {
+  const context = useAppContext();
+  const { colors } = useTheme();
+  const runAction = useFailureToast();
+  const actions = useFolderActions(folder);
+  const Chevron = folder.collapsed ? ChevronRight : ChevronDown;
+
+  return (
+    <TreeItem name={folder.name} actions={actions}>
+      <Pressable
+        {...MENU_PRESS_PROPS}
+        role="button"
+        aria-expanded={!folder.collapsed}
+        aria-label={`${folder.name}, ${formatCount(hostCount, 'host')}`}
+        onPress={() => void runAction(() => toggleFolder(context, folder.id))}
+        className="min-h-12 flex-row items-center gap-2 py-2 pr-9 active:bg-foreground/10"
+        style={{ paddingLeft: 8 + getIndentation(depth) }}
+      >
+        <Chevron size={17} color={colors.muted} />
+        <FolderIcon folder={folder} />
+        <Text variant="label" numberOfLines={1} className="flex-1">
+          {folder.name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {hostCount}
+        </Text>
+      </Pressable>
+    </TreeItem>
+  );
+});

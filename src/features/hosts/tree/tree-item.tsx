@@ -1,0 +1,48 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type PressableProps } from 'react-native';
+import { mergeClasses } from '@/components/ui/class-names';
+import { useDialogs } from '@/components/ui/dialogs';
+import { IconButton } from '@/components/ui/icon-button';
+import { useServices } from '@/state/app-context';
+import type { MenuAction } from './menu-action';
+
+/**
+ * Without an `onLongPress`, a Pressable calls `onPress` when the press that opened the menu ends.
+ * The delay is shorter than that of either system's menu.
+ */
+export const MENU_PRESS_PROPS = {
+  delayLongPress: 380,
+  onLongPress: () => undefined,
+} satisfies PressableProps;
+
+interface TreeItemProps {
+  name: string;
+  actions: MenuAction[];
+  isSelected?: boolean;
+  children: ReactNode;
+}
+
+/** Offers `actions` on a long press of `children`, and behind a More button. */
+export function TreeItem({ name, actions, isSelected, children }: TreeItemProps): ReactElement {
+  const { ContextMenu } = useServices();
+  const dialogs = useDialogs();
+  return (
+    <View
+      role="group"
+      className={mergeClasses('overflow-hidden rounded-button', isSelected && 'bg-primary/15')}
+    >
+      <ContextMenu title={name} actions={actions}>
+        {children}
+      </ContextMenu>
+      <View className="absolute inset-y-0 -right-1 justify-center">
+        <IconButton
+          label="More"
+          icon={EllipsisVertical}
+          iconSize={16}
+          onPress={() => dialogs.showActions({ title: name, actions })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,3 +1,4 @@
+import type { Host } from '@/domain/host';
 import { describeCloseReason } from '@/sessions/connection/close-text';
 import { cancelSession, closeAllSessions } from '@/sessions/connection/session-lifecycle';
 import type { SshServer, SshServerOptions } from '../../dev/servers/ssh-server';
@@ -6,20 +7,20 @@ import {
   connectToHost,
   getFailureText,
   TestShellSession,
-  trustNewHostKeys,
   waitForCredentialPrompt,
 } from '../support/shell-sessions';
-import { createLiveContext, storeServerHost } from './support/live-context';
+import { createLiveContext } from './support/live-context';
 import { getResourceCounts, waitForResourceRelease } from './support/resource-counts';
+import { storeServerHost } from './support/server-hosts';
 import { startSshServer } from './support/servers';
 
 /** Starts the servers and stores their hosts, each as the jump host of the next. */
 async function startChain(...serverOptions: SshServerOptions[]) {
   const servers = await Promise.all(serverOptions.map((options) => startSshServer(options)));
   const context = createLiveContext();
-  trustNewHostKeys(context);
-  for (const [index, server] of servers.entries()) {
-    await storeServerHost(context, server, { jumpHostId: servers[index - 1]?.name ?? null });
+  const jumpHosts: Host[] = [];
+  for (const server of servers) {
+    jumpHosts.push(await storeServerHost(context, server, { id: server.name, jumpHosts }));
   }
   return { context, servers };
 }

@@ -14,6 +14,15 @@ export interface FakeBillingOptions {
   missingPlans: Plan[];
 }
 
+export const DEFAULT_BILLING_OPTIONS: FakeBillingOptions = {
+  storeId: 'appStore',
+  availability: 'available',
+  purchaseBehavior: 'succeed',
+  canMakePayments: true,
+  canFinishPurchases: true,
+  missingPlans: [],
+};
+
 const SLOW_DELAY_MS = 4000;
 const PRICES = { annual: 19.99, monthly: 2.99, lifetime: 49.99 } satisfies Record<Plan, number>;
 
@@ -28,20 +37,13 @@ function getExpiryDate(plan: Plan | null): string | null {
 
 /** A store account in memory. */
 export class FakeBilling implements Billing {
+  options = DEFAULT_BILLING_OPTIONS;
   purchases: StorePurchase[] = [];
   managementOpenCount = 0;
   private purchasesToRestore: StorePurchase[] = [];
   private transactionCount = 0;
   private confirmPurchaseSheet: (() => void) | null = null;
   private readonly listeners = new Set<() => void>();
-  options: FakeBillingOptions = {
-    storeId: 'appStore',
-    availability: 'available',
-    purchaseBehavior: 'succeed',
-    canMakePayments: true,
-    canFinishPurchases: true,
-    missingPlans: [],
-  };
 
   get storeId(): StoreId {
     return this.options.storeId;

@@ -1,17 +1,19 @@
-import Server from 'lucide-react-native/icons/server';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { HostRow } from '@/components/host-row';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-import { getHostName, type Host } from '@/domain/host';
+import type { Host } from '@/domain/host';
+import { getHostSubtitle } from '@/domain/host-subtitle';
 import { requestHostEditor } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
-import { TILE_COLORS } from '@/theme/tokens';
+import { hostsAtom } from '@/state/collections';
 
 /** The hosts that sign in with a key. A row opens the Host Editor. */
 export function KeyHostsSection({ hosts }: { hosts: readonly Host[] }): ReactElement {
   const context = useAppContext();
+  const hostsById = useAtomValue(hostsAtom);
   return (
     <Section title="Used by">
       <Card>
@@ -19,12 +21,10 @@ export function KeyHostsSection({ hosts }: { hosts: readonly Host[] }): ReactEle
           <Row title="No hosts yet" subtitle="Choose this key when you add or edit a host." />
         )}
         {hosts.map((host) => (
-          <Row
+          <HostRow
             key={host.id}
-            hasChevron
-            title={getHostName(host)}
-            subtitle={host.username ? `${host.username}@${host.address}` : host.address}
-            leading={<IconTile icon={Server} color={TILE_COLORS.slate} />}
+            host={host}
+            subtitle={getHostSubtitle(host, hostsById)}
             onPress={() => void requestHostEditor(context, { mode: 'edit', hostId: host.id })}
           />
         ))}

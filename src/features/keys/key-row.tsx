@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/row';
+import { formatCount } from '@/domain/count-text';
 import { getKeyLabel } from '@/domain/public-key';
 import type { SshKey } from '@/domain/ssh-key';
 import { useServices } from '@/state/app-context';
@@ -18,6 +19,7 @@ export function KeyRow({ sshKey, isSelected, onPress }: KeyRowProps): ReactEleme
   const { ContextMenu } = useServices();
   const actions = useKeyActions();
   const hostCount = useAtomValue(hostsByKeyIdAtom).get(sshKey.id)?.length ?? 0;
+  const usageText = hostCount === 0 ? 'Not in use' : formatCount(hostCount, 'host');
 
   return (
     <ContextMenu
@@ -45,18 +47,11 @@ export function KeyRow({ sshKey, isSelected, onPress }: KeyRowProps): ReactEleme
       <Row
         hasChevron
         title={sshKey.name}
-        subtitle={`${getKeyLabel(sshKey.publicKey)} · ${formatUsage(hostCount)}`}
+        subtitle={`${getKeyLabel(sshKey.publicKey)} · ${usageText}`}
         leading={<KeyTile type={sshKey.type} />}
         isSelected={isSelected}
         onPress={onPress}
       />
     </ContextMenu>
   );
-}
-
-function formatUsage(hostCount: number): string {
-  if (hostCount === 0) {
-    return 'Not in use';
-  }
-  return hostCount === 1 ? '1 host' : `${hostCount} hosts`;
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { useDialogs } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/notice';
 import { useToast } from '@/components/ui/toast';
+import { formatCount } from '@/domain/count-text';
 import { useAppContext } from '@/state/app-context';
 import { discardUnreadableRecords } from '@/state/storage/unreadable-records';
 import { TRUST_COLLECTION_NAMES, unreadableTrustCountAtom } from './trusted-host-atoms';
@@ -37,7 +38,7 @@ export function UnreadableTrustNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      title={`${recordCount} ${recordCount === 1 ? 'record' : 'records'} can’t be read`}
+      title={`${formatCount(recordCount, 'record')} can’t be read`}
       message="Fairlead blocks any connection that it can’t check against your trusted hosts."
       className="mb-2.5"
     >

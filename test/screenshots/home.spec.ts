@@ -1,0 +1,26 @@
+import { expect, test } from '../e2e/support/fixtures';
+import { capture } from './support/capture';
+
+test('Home on a fresh install', async ({ page, openApp }) => {
+  await openApp();
+  await expect(page.getByRole('button', { name: 'Add your first host' })).toBeVisible();
+  await capture(page, 'home-empty');
+});
+
+test('Home with hosts', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample' });
+  await expect(page.getByText('Quick Access')).toBeVisible();
+  await capture(page, 'home');
+});
+
+test('Home in Reduce mode with an open session', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample', path: '/settings' });
+  await page.getByRole('button', { name: 'Appearance' }).click();
+  await page.getByRole('switch', { name: 'Reduce mode' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: /^bastion/ }).click();
+  await expect(page.getByRole('button', { name: 'Esc' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Open sessions')).toBeVisible();
+  await capture(page, 'home-reduced');
+});

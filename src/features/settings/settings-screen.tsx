@@ -1,0 +1,54 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { useBackHandler } from '@/components/ui/use-back-handler';
+import { HOST_LIST_WIDTH, useLayout } from '@/components/ui/use-layout';
+import { SettingsList } from './settings-list';
+import { APPEARANCE_SECTION, type SettingsSection } from './settings-sections';
+
+export function SettingsScreen(): ReactElement {
+  const { isCompact, insets } = useLayout();
+  const [query, setQuery] = useState('');
+  const [openSection, setOpenSection] = useState<SettingsSection | null>(null);
+  const section = openSection ?? (isCompact ? null : APPEARANCE_SECTION);
+  const closeSection = (): void => setOpenSection(null);
+  useBackHandler(closeSection, useIsFocused() && isCompact && openSection !== null);
+
+  function showSection(selectedSection: SettingsSection): void {
+    Keyboard.dismiss();
+    setOpenSection(selectedSection);
+  }
+
+  const list = (
+    <Screen title="Settings">
+      <View className="gap-4">
+        <SearchField placeholder="Search settings" value={query} onChangeText={setQuery} />
+        <SettingsList query={query.trim()} selectedSection={section} onSelect={showSection} />
+      </View>
+    </Screen>
+  );
+  const detail = section && (
+    <Screen
+      key={section.title}
+      title={section.title}
+      titleVariant="title"
+      onBack={isCompact ? closeSection : undefined}
+      className={isCompact ? '' : 'px-3'}
+    >
+      <section.Content />
+    </Screen>
+  );
+
+  if (isCompact) {
+    return detail ?? list;
+  }
+  return (
+    <View className="flex-1 flex-row">
+      <View style={{ width: HOST_LIST_WIDTH }}>{list}</View>
+      <View className="w-px bg-border" style={{ marginTop: insets.top }} />
+      {detail}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { expect, test } from '../e2e/support/fixtures';
+import { capture } from './support/capture';
+
+const SECTIONS = {
+  appearance: 'Appearance',
+  terminal: 'Terminal',
+  updates: 'Updates',
+  report: 'Report a problem',
+  notices: 'Open-source notices',
+};
+
+test.beforeEach(({ openApp }) => openApp({ scenario: 'sample', path: '/settings' }));
+
+test('Settings list and search', async ({ page }) => {
+  const search = page.getByRole('searchbox', { name: 'Search settings' });
+  await expect(search).toBeVisible();
+  await capture(page, 'settings');
+  await search.fill('theme');
+  await capture(page, 'settings-search');
+  await search.fill('telemetry');
+  await capture(page, 'settings-no-results');
+});
+
+for (const [name, title] of Object.entries(SECTIONS)) {
+  test(`Settings: ${title}`, async ({ page }) => {
+    await page.getByRole('button', { name: title, exact: true }).click();
+    await expect(page.getByRole('heading', { name: title }).first()).toBeVisible();
+    await capture(page, `settings-${name}`);
+  });
+}

@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const colorRoles = [
   'background',
   'card',
@@ -15,7 +17,9 @@ const colorRoles = [
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./src/**/*.tsx', './dev/*.tsx', './dev/controls/*.tsx'] },
+  content: ['src/**/*.{ts,tsx}', 'dev/*.tsx', 'dev/controls/*.tsx'].map((glob) =>
+    path.join(__dirname, glob),
+  ),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each weight is its own font file, so font-medium and font-bold select a family.

@@ -18,6 +18,8 @@ import type { SshClient } from './ssh-client';
 import type { TerminalPageViewProps } from './terminal-page-view';
 import type { InstallMarker } from './install-marker';
 import type { Billing } from './billing';
+import type { AppInfo } from './app-info';
+import type { MailComposer } from './mail-composer';
 
 /** Everything that the app needs from the device. An entry point hands it to `Root`. */
 export interface Services {
@@ -38,6 +40,8 @@ export interface Services {
   ssh: SshClient;
   installMarker: InstallMarker;
   billing: Billing;
+  appInfo: AppInfo;
+  mailComposer: MailComposer;
   ContextMenu: ComponentType<ContextMenuProps>;
   TerminalPageView: ComponentType<TerminalPageViewProps>;
 }

@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+// docs/store-release.md describes the release settings.
+const appId = process.env.FAIRLEAD_APP_ID ?? 'com.example.fairlead';
+
+const config: ExpoConfig = {
+  name: 'Fairlead',
+  slug: 'fairlead',
+  scheme: 'fairlead',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: {
+      LSSupportsOpeningDocumentsInPlace: true,
+      UIFileSharingEnabled: true,
+      UIApplicationSupportsIndirectInputEvents: true,
+      NSLocalNetworkUsageDescription: 'Fairlead connects to your hosts on the local network.',
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        ['FileTimestamp', 'C617.1'],
+        ['DiskSpace', 'E174.1'],
+        ['SystemBootTime', '35F9.1'],
+        ['UserDefaults', 'CA92.1'],
+      ].map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [`${reason}`],
+      })),
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 112,
+        backgroundColor: '#eef0f4',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#1a1e26' },
+      },
+    ],
+    // The engine's native libraries are built for API level 28.
+    ['expo-build-properties', { android: { minSdkVersion: 28 } }],
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks Fairlead.' }],
+    'expo-mail-composer',
+    './plugins/with-keyboard-attachment',
+  ],
+  extra: {
+    appStoreId: process.env.FAIRLEAD_APP_STORE_ID ?? '',
+    playLicenceKey: process.env.FAIRLEAD_PLAY_LICENCE_KEY ?? '',
+    supportEmail: process.env.FAIRLEAD_SUPPORT_EMAIL ?? '',
+  },
+};
+
+export default config;

@@ -1,0 +1,54 @@
+import type { Services } from '@/services/services';
+import { FakeAppLifecycle } from './app-lifecycle.fake';
+import { FakeBackgroundTime } from './background-time.fake';
+import { FakeClipboard } from './clipboard.fake';
+import { FakeDocumentPicker } from './document-picker.fake';
+import { FakeHaptics } from './haptics.fake';
+import { FakeHardwareKeyboard } from './hardware-keyboard.fake';
+import { FakeKeepAwake } from './keep-awake.fake';
+import { FakeKeyTool } from './key-tool.fake';
+import { FakeKeyValueStore } from './key-value-store.fake';
+import { FakeKeychain } from './keychain.fake';
+import { FakeNetwork } from './network.fake';
+import { FakeRandom } from './random.fake';
+import { FakeScreenPrivacy } from './screen-privacy.fake';
+import { FakeSharing } from './sharing.fake';
+import { FakeSshClient } from './ssh-client.fake';
+import { FakeInstallMarker } from './install-marker.fake';
+import { FakeBilling } from './billing.fake';
+import { FakeAppInfo } from './app-info.fake';
+import { FakeMailComposer } from './mail-composer.fake';
+
+const EmptyView = (): null => null;
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Imports nothing from React Native, so it also runs in plain Node. The views draw nothing. */
+export function createFakeServices() {
+  const views: Pick<Services, 'ContextMenu' | 'TerminalPageView'> = {
+    ContextMenu: EmptyView,
+    TerminalPageView: EmptyView,
+  };
+  return {
+    appLifecycle: new FakeAppLifecycle(),
+    backgroundTime: new FakeBackgroundTime(),
+    clipboard: new FakeClipboard(),
+    documentPicker: new FakeDocumentPicker(),
+    haptics: new FakeHaptics(),
+    hardwareKeyboard: new FakeHardwareKeyboard(),
+    keepAwake: new FakeKeepAwake(),
+    keychain: new FakeKeychain(),
+    keyTool: new FakeKeyTool(),
+    keyValueStore: new FakeKeyValueStore(),
+    network: new FakeNetwork(),
+    random: new FakeRandom(),
+    screenPrivacy: new FakeScreenPrivacy(),
+    sharing: new FakeSharing(),
+    ssh: new FakeSshClient(),
+    installMarker: new FakeInstallMarker(),
+    billing: new FakeBilling(),
+    appInfo: new FakeAppInfo(),
+    mailComposer: new FakeMailComposer(),
+    ...views,
+  } satisfies Services;
+}

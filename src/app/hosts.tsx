@@ -1,0 +1,1 @@
+export { HostListColumn as default } from '@/features/shell/host-list-column';

@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { Theme } from '@/theme/theme';
+import { ThemeProvider } from '@/theme/theme-context';
+import { ErrorBoundary } from './error-boundary';
+
+interface AppFrameProps {
+  theme: Theme;
+  children: ReactNode;
+}
+
+/** Applies `theme` to the views, the status bar and the window that shows during a rotation. */
+export function AppFrame({ theme, children }: AppFrameProps): ReactElement {
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,18 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+
+interface RecoveryScreenProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function RecoveryScreen({ title, message, onRetry }: RecoveryScreenProps): ReactElement {
+  return (
+    <EmptyState icon={TriangleAlert} title={title} message={message} className="flex-1">
+      <Button title="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}

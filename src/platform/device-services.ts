@@ -1,0 +1,50 @@
+import type { Services } from '@/services/services';
+import { createKeyTool } from '../../modules/remote-engine/src/key-tool';
+import { loadEngine } from '../../modules/remote-engine/src/load-engine';
+import { createSshClient } from '../../modules/remote-engine/src/ssh-client';
+import { deviceAppLifecycle } from './app-lifecycle';
+import { deviceBackgroundTime } from './background-time';
+import { deviceClipboard } from './clipboard';
+import { NativeContextMenu } from './context-menu';
+import { deviceDocumentPicker } from './document-picker';
+import { deviceHaptics } from './haptics';
+import { deviceHardwareKeyboard } from './hardware-keyboard';
+import { deviceKeepAwake } from './keep-awake';
+import { deviceKeyValueStore } from './key-value-store';
+import { deviceKeychain } from './keychain';
+import { deviceNetwork } from './network';
+import { deviceRandom } from './random';
+import { deviceScreenPrivacy } from './screen-privacy';
+import { deviceSharing } from './sharing';
+import { WebViewTerminalPage } from './terminal-page-view';
+import { deviceInstallMarker } from './install-marker';
+import { loadBilling } from '../../modules/billing/src/load-billing';
+import { deviceAppInfo } from './app-info';
+import { deviceMailComposer } from './mail-composer';
+
+export function createDeviceServices(): Services {
+  const engine = loadEngine();
+  return {
+    appLifecycle: deviceAppLifecycle,
+    backgroundTime: deviceBackgroundTime,
+    clipboard: deviceClipboard,
+    documentPicker: deviceDocumentPicker,
+    haptics: deviceHaptics,
+    hardwareKeyboard: deviceHardwareKeyboard,
+    keepAwake: deviceKeepAwake,
+    keychain: deviceKeychain,
+    keyTool: createKeyTool(engine),
+    keyValueStore: deviceKeyValueStore,
+    network: deviceNetwork,
+    random: deviceRandom,
+    screenPrivacy: deviceScreenPrivacy,
+    sharing: deviceSharing,
+    ssh: createSshClient(engine),
+    installMarker: deviceInstallMarker,
+    billing: loadBilling(),
+    appInfo: deviceAppInfo,
+    mailComposer: deviceMailComposer,
+    ContextMenu: NativeContextMenu,
+    TerminalPageView: WebViewTerminalPage,
+  };
+}

@@ -1,0 +1,19 @@
+import 'react-native-gesture-handler/jestSetup';
+import registerRequireContext from 'babel-plugin-require-context-hook/register';
+import { setUpTests } from 'react-native-reanimated';
+
+registerRequireContext();
+setUpTests();
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// FlashList measures native views, which have no size in Jest.
+jest.mock('@shopify/flash-list', () => ({
+  ...jest.requireActual('@shopify/flash-list'),
+  FlashList: jest.requireActual('react-native').FlatList,
+}));

@@ -23,8 +23,9 @@ import { FREE_HOST_LIMIT } from '@/state/host-limit';
 import { useTheme } from '@/theme/theme-context';
 import { LegalSheet } from './legal-sheet';
 import type { LegalPage } from './legal-text';
+import { LicenceCard } from './licence-card';
 import { LicenceNotice } from './licence-notice';
-import { formatLastVerified, getLicenceDetails, hasManageableSubscription } from './licence-text';
+import { formatLastVerified, hasManageableSubscription } from './licence-text';
 import { STORE_NAMES } from './plan-text';
 import { useManageSubscription } from './use-manage-subscription';
 import { useStoreActions } from './use-store-actions';
@@ -51,15 +52,12 @@ export function LicenceSettings(): ReactElement {
             : undefined
         }
       >
-        <Card>
-          {getLicenceDetails(entitlement).map((detail) => (
-            <Row key={detail.title} {...detail} />
-          ))}
+        <LicenceCard>
           <Row
             title="Last verified"
             value={formatLastVerified(entitlement.lastVerifiedAt, new Date())}
           />
-        </Card>
+        </LicenceCard>
       </Section>
       <PurchasesSection />
       <Section title="Legal">

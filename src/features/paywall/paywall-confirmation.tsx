@@ -1,15 +1,11 @@
-import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
-import { entitlementAtom } from '@/state/entitlement';
 import { useTheme } from '@/theme/theme-context';
+import { LicenceCard } from './licence-card';
 import { LicenceNotice } from './licence-notice';
-import { getLicenceDetails } from './licence-text';
 import { PaywallLayout } from './paywall-layout';
 import { PaywallLinks } from './paywall-links';
 import { useStoreActions } from './use-store-actions';
@@ -21,11 +17,11 @@ interface PaywallConfirmationProps {
 
 export function PaywallConfirmation({ title, onClose }: PaywallConfirmationProps): ReactElement {
   const { colors } = useTheme();
-  const entitlement = useAtomValue(entitlementAtom);
   const actions = useStoreActions();
 
   return (
     <PaywallLayout
+      isCentered
       title={title}
       subtitle={'Thank you for supporting Fairlead.\nSave as many hosts as you need.'}
       logoBadge={
@@ -39,11 +35,7 @@ export function PaywallConfirmation({ title, onClose }: PaywallConfirmationProps
       onClose={onClose}
     >
       <LicenceNotice />
-      <Card>
-        {getLicenceDetails(entitlement).map((detail) => (
-          <Row key={detail.title} {...detail} />
-        ))}
-      </Card>
+      <LicenceCard />
     </PaywallLayout>
   );
 }

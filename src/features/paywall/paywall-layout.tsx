@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { mergeClasses } from '@/components/ui/class-names';
 import { IconButton } from '@/components/ui/icon-button';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
@@ -12,6 +13,8 @@ import { ProBenefits } from './pro-benefits';
 interface PaywallLayoutProps {
   title: string;
   subtitle: string;
+  /** Centres the content in spare height. Leave it off for content that changes size. */
+  isCentered?: boolean;
   /** Drawn on the corner of the logo. */
   logoBadge?: ReactNode;
   /** In a short window it replaces the benefits; otherwise it sits above `action`. */
@@ -27,6 +30,7 @@ interface PaywallLayoutProps {
 export function PaywallLayout({
   title,
   subtitle,
+  isCentered = false,
   logoBadge,
   notice,
   action,
@@ -75,7 +79,13 @@ export function PaywallLayout({
         </View>
       ) : (
         <>
-          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-5 px-5 pb-3 pt-8">
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName={mergeClasses(
+              'gap-5 px-5 pb-3 pt-8',
+              isCentered && 'grow justify-center',
+            )}
+          >
             {header}
             <ProBenefits />
             <View className="gap-3">{children}</View>

@@ -8,6 +8,7 @@ import { useServices } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { entitlementAtom } from '@/state/entitlement';
 import { FREE_HOST_LIMIT } from '@/state/host-limit';
+import { LicenceCard } from './licence-card';
 import { getLicenceNotice } from './licence-text';
 import { PaywallLayout } from './paywall-layout';
 import { PaywallLinks } from './paywall-links';
@@ -42,7 +43,7 @@ export function PaywallOffer({ onClose }: { onClose: () => void }): ReactElement
       title="Fairlead Pro"
       subtitle={
         isSubscriber
-          ? 'You already have Pro by subscription.\nTo pay once instead, buy Lifetime and then cancel it.'
+          ? 'You already have Pro.\nLifetime can replace your subscription.'
           : `${getHostLimitText(hostCount, FREE_HOST_LIMIT)}\nGo Pro to save as many as you need.`
       }
       notice={notice && <Notice {...notice} />}
@@ -66,7 +67,7 @@ export function PaywallOffer({ onClose }: { onClose: () => void }): ReactElement
           )}
           <Text variant="caption" tone="muted" className="text-center">
             {product
-              ? getRenewalTerms(selectedPlan, billing.storeId)
+              ? getRenewalTerms(selectedPlan, isSubscriber)
               : 'Every function is free. Pro removes the host limit.'}
           </Text>
         </>
@@ -74,6 +75,7 @@ export function PaywallOffer({ onClose }: { onClose: () => void }): ReactElement
       links={<PaywallLinks actions={actions} />}
       onClose={onClose}
     >
+      {isSubscriber && <LicenceCard />}
       <PlanList
         plans={plans}
         catalogState={catalogState}

@@ -30,10 +30,13 @@ export function getPurchaseButtonTitle(plan: Plan, { displayPrice }: Product): s
     : `Subscribe for ${displayPrice} a ${plan === 'annual' ? 'year' : 'month'}`;
 }
 
-export function getRenewalTerms(plan: Plan, storeId: StoreId): string {
-  return plan === 'lifetime'
-    ? 'One payment for all of version 1. Nothing renews.'
-    : `Renews automatically. Cancel any time in ${STORE_NAMES[storeId]}.`;
+export function getRenewalTerms(plan: Plan, isSubscriber: boolean): string {
+  if (plan !== 'lifetime') {
+    return 'Renews automatically. Cancel any time in the store.';
+  }
+  return isSubscriber
+    ? 'One payment. Cancel your subscription afterwards.'
+    : 'One payment for all of version 1. Nothing renews.';
 }
 
 export function getHostLimitText(hostCount: number, hostLimit: number): string {

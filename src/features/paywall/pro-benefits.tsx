@@ -12,7 +12,7 @@ import { useTheme } from '@/theme/theme-context';
 export function ProBenefits(): ReactElement {
   const { billing } = useServices();
   return (
-    <View className="gap-2.5 self-center px-1">
+    <View className="gap-2.5 self-center">
       <Benefit icon={InfinityIcon} text="Unlimited SSH and Remote Desktop hosts" />
       {/* Universal purchase exists only on the App Store. */}
       {billing.storeId === 'appStore' && (
@@ -27,7 +27,7 @@ function Benefit({ icon: Icon, text }: { icon: IconComponent; text: string }): R
   const { colors } = useTheme();
   const { isShort } = useLayout();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2.5">
       <Icon size={20} color={colors.primary} />
       <Text variant={isShort ? 'footnote' : 'body'} className="shrink">
         {text}

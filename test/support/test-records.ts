@@ -1,8 +1,11 @@
 import type { Folder } from '@/domain/folder';
 import type { Host } from '@/domain/host';
+import { getHostFormValues, hostFormSchema, type HostDraft } from '@/domain/host-form';
 import type { AppContext } from '@/state/app-context';
 import { folderCollection, hostCollection } from '@/state/collections';
+import { isSecretRef } from '@/state/secrets';
 import { runTransaction } from '@/state/storage/transaction';
+import type { FakeKeychain } from '../../dev/keychain.fake';
 
 /** The `id` defaults to the `label`, and the `label` to the `id`. */
 export function createTestHost(fields: Partial<Host> = {}): Host {
@@ -59,4 +62,21 @@ export function storeTestRecords(
     hosts.forEach((host) => putRecord(hostCollection, host));
     folders.forEach((folder) => putRecord(folderCollection, folder));
   });
+}
+
+export function createTestDraft(fields: Partial<HostDraft> = {}): HostDraft {
+  const { password, ...hostFields } = fields;
+  return { ...hostFormSchema.parse(getHostFormValues(createTestHost(hostFields))), password };
+}
+
+/** Returns the values of the secrets in the keychain, sorted. */
+export function listStoredSecrets({
+  services,
+}: {
+  services: { keychain: FakeKeychain };
+}): string[] {
+  return [...services.keychain.items]
+    .filter(([name]) => isSecretRef(name))
+    .map(([, value]) => value)
+    .sort();
 }

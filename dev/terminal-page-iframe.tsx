@@ -9,6 +9,13 @@ const BRIDGE_SCRIPT = `<script>
 
 const HTML = page.html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);
 
+/** On a device, a press on the key bar or the selection actions leaves the WebView focused. */
+function keepFocusOnToolbarPress(event: MouseEvent): void {
+  if (event.target instanceof Element && event.target.closest('[role=toolbar]')) {
+    event.preventDefault();
+  }
+}
+
 /** Runs the shipped page in a sandboxed iframe, with the same string messages as a WebView. */
 export function IframeTerminalPage({ ref, onMessage }: TerminalPageViewProps): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
@@ -17,6 +24,7 @@ export function IframeTerminalPage({ ref, onMessage }: TerminalPageViewProps): R
     () => ({
       postMessage: (message) => iframeRef.current?.contentWindow?.postMessage(message, '*'),
       focus: () => iframeRef.current?.focus({ preventScroll: true }),
+      raiseKeyboard: () => undefined,
     }),
     [],
   );
@@ -27,9 +35,11 @@ export function IframeTerminalPage({ ref, onMessage }: TerminalPageViewProps): R
     }
   });
   useEffect(() => {
-    const listener = (event: MessageEvent): void => handleMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const controller = new AbortController();
+    const { signal } = controller;
+    window.addEventListener('message', (event) => handleMessage(event), { signal });
+    window.addEventListener('mousedown', (event) => keepFocusOnToolbarPress(event), { signal });
+    return () => controller.abort();
   }, []);
 
   return (

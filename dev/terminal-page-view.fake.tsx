@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { Text, TextInput, View } from 'react-native';
 import { parseAppMessage, type PageMessage } from '@/domain/terminal-messages';
@@ -13,10 +13,11 @@ export function FakeTerminalPageView({ ref, onMessage }: TerminalPageViewProps):
 
   useImperativeHandle(ref, () => ({
     focus: () => undefined,
+    raiseKeyboard: () => undefined,
     postMessage(json) {
       const message = parseAppMessage(json);
       if (message?.type === 'output') {
-        const text = new TextDecoder().decode(base64.decode(message.data));
+        const text = new TextDecoder().decode(fromBase64(message.data));
         setOutput((previousOutput) => previousOutput + text);
         queueMicrotask(() => postToApp({ type: 'outputParsed' }));
       } else if (message?.type === 'ping') {

@@ -65,8 +65,6 @@ export interface InputModes {
   bracketedPaste: boolean;
 }
 
-export const DEFAULT_INPUT_MODES: InputModes = { applicationCursor: false, bracketedPaste: false };
-
 /** User input before encoding. `key` is a `NamedKey` or one character. */
 export type TerminalInput =
   | { kind: 'key'; key: string; modifiers: KeyModifiers }

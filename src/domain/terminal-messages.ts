@@ -46,6 +46,8 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('reply'), data: z.base64() }),
   /** The user moved the keyboard focus to a page that is not active. */
   z.object({ type: z.literal('focused') }),
+  /** The input field has focus, after a tap or `showKeyboard`, and accepts typing. */
+  z.object({ type: z.literal('keyboardNeeded') }),
   z.object({
     type: z.literal('shortcut'),
     shortcut: z.enum([...WORKSPACE_SHORTCUTS, ...PANE_SHORTCUTS]),

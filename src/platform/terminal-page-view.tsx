@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 import type { TerminalPageViewProps } from '@/services/terminal-page-view';
+import { deviceModule } from '../../modules/device/src/device-module';
 import page from '../../terminal-page/dist/page.json';
 
 const SOURCE = { html: page.html };
@@ -25,6 +26,7 @@ export function WebViewTerminalPage({
     () => ({
       postMessage: (message) => webViewRef.current?.postMessage(message),
       focus: () => webViewRef.current?.requestFocus(),
+      raiseKeyboard: () => void deviceModule.showSoftKeyboard?.(),
     }),
     [],
   );

@@ -4,6 +4,8 @@ export interface TerminalPageHandle {
   postMessage(message: string): void;
   /** Gives the native view keyboard focus, which a script in the page cannot do. */
   focus(): void;
+  /** Raises the system keyboard for the page's focused field, where focus alone does not. */
+  raiseKeyboard(): void;
 }
 
 /** The props of the view that shows the page built from `terminal-page/`. It fills its parent. */

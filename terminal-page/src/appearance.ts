@@ -46,11 +46,17 @@ function createTheme({ background, foreground, cursor, ansi }: PageColors): IThe
   };
 }
 
+/** WebGL that is emulated on the CPU is slower than the DOM renderer. */
 function hasGpu(): boolean {
   const canvas = document.createElement('canvas');
   const context = canvas.getContext('webgl2', { failIfMajorPerformanceCaveat: true });
-  context?.getExtension('WEBGL_lose_context')?.loseContext();
-  return context !== null;
+  if (!context) {
+    return false;
+  }
+  const debugInfo = context.getExtension('WEBGL_debug_renderer_info');
+  const renderer = `${context.getParameter(debugInfo?.UNMASKED_RENDERER_WEBGL ?? context.RENDERER)}`;
+  context.getExtension('WEBGL_lose_context')?.loseContext();
+  return !/SwiftShader|llvmpipe/i.test(renderer);
 }
 
 /** Without a GPU, or after the system reclaims the context, xterm.js renders to the DOM. */

@@ -53,7 +53,13 @@ export class InputField {
     this.intercept('keydown', (event) => this.handleKeyDown(event));
     this.intercept('keypress');
     this.intercept('keyup');
-    this.intercept('beforeinput', () => this.discardForeignValue());
+    this.intercept('beforeinput', (event) => {
+      this.discardForeignValue();
+      // Undo, by Cmd+Z or a shake, would restore old text in the field and send it.
+      if (event.inputType.startsWith('history')) {
+        event.preventDefault();
+      }
+    });
     this.intercept('input', () => this.handleEdit());
     this.intercept('compositionstart', () => this.startComposition());
     this.intercept('compositionupdate');
@@ -135,9 +141,6 @@ export class InputField {
     if (input) {
       event.preventDefault();
       this.sendInput(input);
-    } else if (event.metaKey && event.key.toLowerCase() !== 'v') {
-      // Undo and line deletion would edit the field and send its old text.
-      event.preventDefault();
     }
   }
 

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Terminal } from '@xterm/xterm';
 import { PRIVATE_MODES } from '../../src/domain/terminal-messages';
 import { postToApp } from './bridge';
@@ -21,7 +21,7 @@ export class Output {
 
   write(data: string, isStale: boolean): void {
     this.staleFlags.push(isStale);
-    this.terminal.write(base64.decode(data), () => {
+    this.terminal.write(fromBase64(data), () => {
       this.staleFlags.shift();
       this.reportModes();
       postToApp({ type: 'outputParsed' });
@@ -30,7 +30,7 @@ export class Output {
 
   private postReply(bytes: Uint8Array): void {
     if (!this.staleFlags[0]) {
-      postToApp({ type: 'reply', data: base64.encode(bytes) });
+      postToApp({ type: 'reply', data: toBase64(bytes) });
     }
   }
 

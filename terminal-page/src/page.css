@@ -49,8 +49,13 @@ body {
   border-radius: 2px;
 }
 
-/* iOS draws the caret of a transparent field, and ignores typing where selection is disabled. */
 .xterm .xterm-helper-textarea {
+  /* Until the cursor moves the field has no size, and Chromium then breaks a composition. */
+  left: 0;
+  min-width: 8px;
+  min-height: 16px;
+
+  /* iOS draws the caret of a transparent field, and ignores typing where selection is disabled. */
   font-size: 16px;
   caret-color: transparent;
   user-select: text;

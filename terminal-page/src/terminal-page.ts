@@ -83,7 +83,7 @@ export class TerminalPage {
       case 'ping':
         return postToApp({ type: 'pong' });
       case 'showKeyboard':
-        return this.terminal.focus();
+        return this.showKeyboard();
       case 'hideKeyboard':
         return this.terminal.blur();
       case 'inputSent':
@@ -120,6 +120,13 @@ export class TerminalPage {
       this.selection.hideActions();
     }
     this.field.readOnly = !isOpen;
+  }
+
+  private showKeyboard(): void {
+    this.terminal.focus();
+    if (!this.field.readOnly) {
+      postToApp({ type: 'keyboardNeeded' });
+    }
   }
 
   private postInput(input: TerminalInput): void {
@@ -163,7 +170,8 @@ export class TerminalPage {
       this.selection.clear();
       return;
     }
-    // As a click, the tap focuses the field, activates a link and is reported to the program.
+    this.showKeyboard();
+    // As a click, the tap activates a link and is reported to the program.
     for (const type of ['mousemove', 'mousedown', 'mouseup']) {
       this.grid.screenElement.dispatchEvent(
         new MouseEvent(type, {

@@ -1,5 +1,6 @@
+// This encoder uses the native btoa on Hermes, where a JavaScript loop would limit throughput.
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
 import type { AppMessage } from '@/domain/terminal-messages';
 import { ReplayBuffer } from './replay-buffer';
 
@@ -78,7 +79,7 @@ export class OutputStream {
       const chunks = this.takeChunks(isStale);
       const bytes = concatBytes(...chunks.map((chunk) => chunk.bytes));
       this.messagesInFlight.push({ bytes, chunks });
-      this.postMessage({ type: 'output', data: base64.encode(bytes), isStale });
+      this.postMessage({ type: 'output', data: toBase64(bytes), isStale });
     }
   }
 

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { PRIVATE_MODES, type PageMessage } from '@/domain/terminal-messages';
 import type { TerminalPageHandle } from '@/services/terminal-page-view';
 import type { AppContext } from '@/state/app-context';
@@ -75,8 +75,11 @@ export function handlePageMessage(
         submitInput(context, sessionId, message.input);
       }
       break;
+    case 'keyboardNeeded':
+      terminal.page?.raiseKeyboard();
+      break;
     case 'reply':
-      terminal.shell?.writeReply(base64.decode(message.data));
+      terminal.shell?.writeReply(fromBase64(message.data));
       break;
     case 'selectionChanged':
       updateOverlays(context, sessionId, { selectionAnchor: message.anchor });

@@ -26,7 +26,7 @@ function getCloseReason(end: ShellEnd): CloseReason {
     : { type: 'connectionError', code: end.code };
 }
 
-function resetTerminalModes(terminal: Terminal): void {
+export function resetTerminalModes(terminal: Terminal): void {
   terminal.needsReset = false;
   terminal.privateModes = [];
   terminal.output.markQueueStale();

@@ -1,0 +1,23 @@
+import { parsePageMessage } from './terminal-messages';
+
+describe('parsePageMessage', () => {
+  it('returns a valid message', () => {
+    const message = { type: 'resized', size: { columns: 80, rows: 24 } };
+    expect(parsePageMessage(JSON.stringify(message))).toEqual(message);
+  });
+
+  it('returns null for text that is not JSON', () => {
+    expect(parsePageMessage('{')).toBeNull();
+  });
+
+  it.each([
+    { type: 'unknown' },
+    { type: 'resized', size: { columns: 0, rows: 24 } },
+    { type: 'reply', data: 'not base64' },
+    { type: 'input', input: { kind: 'key', key: 'Shift', modifiers: {} } },
+    { type: 'linkActivated', url: 'javascript:alert(1)' },
+    { type: 'linkActivated', url: 'file:///notes.txt' },
+  ])('returns null for %j', (message) => {
+    expect(parsePageMessage(JSON.stringify(message))).toBeNull();
+  });
+});

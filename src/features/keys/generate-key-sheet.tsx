@@ -24,8 +24,8 @@ const TYPE_OPTIONS = [
 ] as const;
 
 const TYPE_HINTS: Record<GenerateKeyForm['type'], string> = {
-  ed25519: 'Recommended. Short, fast and accepted by current servers.',
-  rsa: 'For servers that don’t accept ED25519. Takes a few seconds.',
+  ed25519: 'Recommended. Works with current servers.',
+  rsa: 'For older servers. Takes a few seconds.',
 };
 
 export function GenerateKeySheet({

@@ -33,7 +33,7 @@ export function ImportKeySheet({ onDone }: { onDone: (key: SshKey | null) => voi
       subtitle={
         result?.status === 'read'
           ? (result.candidate.fileName ?? 'The clipboard is cleared afterwards.')
-          : 'A private key in OpenSSH, PEM or PKCS#8 format'
+          : 'OpenSSH, PEM or PKCS#8 private key'
       }
       leading={<IconTile icon={Import} color={TILE_COLORS.blue} size={48} />}
       onClose={() => onDone(null)}

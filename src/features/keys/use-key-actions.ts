@@ -1,5 +1,6 @@
 import { useDialogs } from '@/components/ui/dialogs';
 import { useToast } from '@/components/ui/toast';
+import { formatCount } from '@/domain/count-text';
 import { getHostName, type Host } from '@/domain/host';
 import { keyNameSchema } from '@/domain/key-forms';
 import { formatAuthorizedKey, getFingerprint } from '@/domain/public-key';
@@ -92,7 +93,6 @@ function describeDeletion(hosts: readonly Host[]): string {
   }
   const names = hosts.slice(0, MAX_NAMED_HOST_COUNT).map(getHostName).join(', ');
   const unnamedCount = hosts.length - MAX_NAMED_HOST_COUNT;
-  const subject = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
-  const verb = hosts.length === 1 ? 'uses' : 'use';
-  return `${subject} ${verb} this key and will need another way to sign in. ${consequence}`;
+  const hostList = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
+  return `${formatCount(hosts.length, 'host')} will need another way to sign in: ${hostList}. ${consequence}`;
 }

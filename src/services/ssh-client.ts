@@ -128,6 +128,7 @@ export interface SshConnection {
   connect(options: SshConnectOptions): Promise<void>;
   verify(): Promise<SshHostKey>;
   listAuthMethods(username: string): Promise<SshAuthStatus>;
+  /** A key may be tried without `listAuthMethods`, which saves a round trip. */
   authenticate(username: string, credential: SshCredential): Promise<SshAuthStatus>;
   openShell(size: TerminalSize, listener: ShellListener): Promise<ShellChannel>;
   /** Runs `command` without a PTY, with `input` as its standard input. */

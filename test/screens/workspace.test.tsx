@@ -1,0 +1,82 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { storeTrustedHost } from '../support/fake-hosts';
+import { renderApp } from '../support/render-app';
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderTerminal(device: 'phone' | 'tablet' = 'phone') {
+  const services = await renderApp({
+    device,
+    prepare: (context) => storeTrustedHost(context, { id: 'web-01' }),
+  });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Hosts' }));
+  await pressButton(/^web-01/);
+  await screen.findByRole('tab', { name: 'web-01, Connected' });
+  return services;
+}
+
+describe('workspace', () => {
+  it('applies ctrl to the next character from the system keyboard only', async () => {
+    await renderTerminal();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'ctrl' }));
+    fireEvent.changeText(screen.getByLabelText('Terminal input'), 'c');
+    fireEvent.changeText(screen.getByLabelText('Terminal input'), 'c');
+
+    expect(await screen.findByText(/\^C\s.*\$ c$/)).toBeOnTheScreen();
+  });
+
+  it('plays a haptic for a key of the key bar', async () => {
+    const { haptics } = await renderTerminal();
+
+    await pressButton('esc');
+
+    expect(haptics.playedEffects.at(-1)).toBe('selection');
+  });
+
+  it('releases a modifier when a hardware keyboard hides the key bar', async () => {
+    const { hardwareKeyboard } = await renderTerminal();
+    fireEvent.press(screen.getByRole('switch', { name: 'ctrl' }));
+
+    act(() => hardwareKeyboard.setConnected(true));
+    fireEvent.changeText(screen.getByLabelText('Terminal input'), 'x');
+
+    expect(await screen.findByText(/\$ x$/)).toBeOnTheScreen();
+  });
+
+  it('keeps the session open behind the host list', async () => {
+    const { ssh } = await renderTerminal();
+
+    await pressButton('Back');
+
+    expect(screen.queryByLabelText('Terminal input')).toBeNull();
+    expect(ssh.getOpenConnections()).toHaveLength(1);
+  });
+
+  it('asks before closing a tab with several live panes', async () => {
+    const { ssh } = await renderTerminal('tablet');
+    await pressButton('Split');
+    await pressButton(/^Split vertically/);
+    await screen.findByRole('tab', { name: 'web-01, 2 panes, Connected' });
+
+    await pressButton('Close tab');
+    await pressButton('Close 2 sessions');
+
+    await screen.findByText('No open sessions');
+    await waitFor(() => expect(ssh.getOpenConnections()).toEqual([]));
+  });
+
+  it('shows the reason when the background time ends', async () => {
+    const { appLifecycle, backgroundTime } = await renderTerminal();
+
+    act(() => {
+      appLifecycle.setPhase('background');
+      backgroundTime.expireTask();
+      appLifecycle.setPhase('active');
+    });
+
+    expect(await screen.findByText(/in the background/)).toBeOnTheScreen();
+  });
+});

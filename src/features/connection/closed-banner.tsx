@@ -11,28 +11,32 @@ interface ClosedBannerProps {
   onReconnect: () => void;
 }
 
-/** Floats over the bottom of a pane, whose content can still be scrolled and copied. */
+/** Floats at the bottom of a pane, whose content can still be scrolled and copied. */
 export function ClosedBanner({ reason, onReconnect }: ClosedBannerProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.area}>
-      <View
-        role="alert"
-        className="w-full max-w-[520px] flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card border border-border bg-card py-2 pl-3.5 pr-2"
-        style={{ boxShadow: FLOATING_SHADOW }}
-      >
-        <View className="grow basis-40 flex-row items-center gap-3">
-          <Unplug size={20} color={colors.warning} />
-          <View className="flex-1">
-            <Text variant="label">Connection closed</Text>
-            <Text variant="footnote" tone="muted" numberOfLines={3}>
-              {reason}
-            </Text>
+    <>
+      {/* Shortens the content before it, whose last lines often say why the session ended. */}
+      <View className="h-20" />
+      <View style={styles.area}>
+        <View
+          role="alert"
+          className="w-full max-w-[520px] flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card border border-border bg-card py-2 pl-3.5 pr-2"
+          style={{ boxShadow: FLOATING_SHADOW }}
+        >
+          <View className="grow basis-40 flex-row items-center gap-3">
+            <Unplug size={20} color={colors.warning} />
+            <View className="flex-1">
+              <Text variant="label">Connection closed</Text>
+              <Text variant="footnote" tone="muted" numberOfLines={3}>
+                {reason}
+              </Text>
+            </View>
           </View>
+          <Button title="Reconnect" size="small" onPress={onReconnect} />
         </View>
-        <Button title="Reconnect" size="small" onPress={onReconnect} />
       </View>
-    </View>
+    </>
   );
 }
 

@@ -29,14 +29,14 @@ export function ConnectionFailed({
   onClose,
 }: ConnectionFailedProps): ReactElement {
   const context = useAppContext();
-  const [isDismissed, setIsDismissed] = useState(false);
+  const [dismissedFailure, setDismissedFailure] = useState<ConnectionFailure | null>(null);
   const hosts = session.hops.map(({ host }) => host);
   const { title, message, fix } = describeFailure(failure, hosts);
   const host = hosts[failure.hopIndex];
   const hostId = host?.id ?? session.hostId;
   const reconnect = (): void => connectSession(context, session.id);
 
-  if (isDismissed) {
+  if (dismissedFailure === failure) {
     return <ClosedBanner reason={`${title}.`} onReconnect={reconnect} />;
   }
 
@@ -78,9 +78,14 @@ export function ConnectionFailed({
         ))}
       </ButtonRow>
       {session.hasOpened ? (
-        <Button title="Show last screen" variant="plain" onPress={() => setIsDismissed(true)} />
+        <Button
+          title="Show last screen"
+          variant="plain"
+          size="small"
+          onPress={() => setDismissedFailure(failure)}
+        />
       ) : (
-        <Button title="Close" variant="plain" onPress={onClose} />
+        <Button title="Close" variant="plain" size="small" onPress={onClose} />
       )}
     </ConnectionOutcome>
   );

@@ -25,7 +25,7 @@ export function ConnectionOutcome({
 }: ConnectionOutcomeProps): ReactElement {
   const failedHop = session.failure && session.hops[session.failure.hopIndex];
   return (
-    <PaneCover>
+    <PaneCover footer={children}>
       <View role="alert" className="gap-2">
         <Text role="heading" variant="title" numberOfLines={3}>
           {title}
@@ -38,7 +38,6 @@ export function ConnectionOutcome({
         <HopList rows={getHopRows(session)} />
       </Card>
       {failedHop?.banner ? <ServerBanner host={failedHop.host} text={failedHop.banner} /> : null}
-      <View className="gap-2">{children}</View>
     </PaneCover>
   );
 }

@@ -19,7 +19,7 @@ interface ConnectionOverlayProps {
   onClose: () => void;
 }
 
-/** Covers its parent with the state of a session that is not open. */
+/** Shows the state of a session that is not open. It must be the last child of a pane's column. */
 export function ConnectionOverlay({
   sessionId,
   onClose,

@@ -24,24 +24,25 @@ export function ConnectionProgress({ session, onCancel }: ConnectionProgressProp
     isPrompting && request.type === 'hostKey' && request.verdict.status === 'changed';
   const bannerHop = session.hops.filter(({ banner }) => banner !== null).at(-1);
 
+  const cancelButton = (
+    <Button
+      title="Cancel"
+      variant="secondary"
+      size="small"
+      onPress={onCancel}
+      className="min-w-32 self-center"
+    />
+  );
+
+  // An open prompt shows the banner and has its own Cancel.
   return (
-    <PaneCover isTopAligned={isCompact && isPrompting}>
+    <PaneCover isTopAligned={isCompact && isPrompting} footer={isPrompting ? null : cancelButton}>
       <View className="w-full max-w-[340px] self-center px-3 py-2">
         <HopList rows={getHopRows(session, hasChangedKey)} />
       </View>
-      {/* An open prompt shows the banner and has its own Cancel. */}
       {!isPrompting && bannerHop?.banner ? (
         <ServerBanner host={bannerHop.host} text={bannerHop.banner} />
       ) : null}
-      {!isPrompting && (
-        <Button
-          title="Cancel"
-          variant="secondary"
-          size="small"
-          onPress={onCancel}
-          className="min-w-32 self-center"
-        />
-      )}
     </PaneCover>
   );
 }

@@ -7,7 +7,7 @@ import { getCredentialKey, getRouteKey } from './pool-key';
 import { getJumpRoute, getRouteHosts, type Route } from './route';
 import { INITIAL_HOP_PROGRESS, type HopProgress } from './session';
 
-export interface LeaseOptions {
+interface LeaseOptions {
   /** Aborting releases the lease, or cancels the wait for it. */
   signal: AbortSignal;
   /** The hop whose password is asked for even when one is saved. */

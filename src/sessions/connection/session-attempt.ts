@@ -4,7 +4,7 @@ import type { ConnectionFailure } from './connection-failure';
 import { leaseConnection, type ConnectionLease } from './connection-pool';
 import { getJumpRoute, type Route } from './route';
 import type { CloseReason, HopProgress, Session } from './session';
-import { updateSession } from './session-atoms';
+import { getSession, updateSession } from './session-atoms';
 import type { SessionAttempt } from './session-driver';
 
 interface AttemptOptions {
@@ -71,6 +71,7 @@ export function createSessionAttempt(context: AppContext, options: AttemptOption
       const jumpRoute = getJumpRoute(route);
       return jumpRoute && (await leaseRoute(jumpRoute)).connection;
     },
+    getBanner: () => getSession(context, sessionId)?.hops.at(-1)?.banner ?? null,
     reportProgress: (step) =>
       updateHops((hopIndex) => (hopIndex === lastHopIndex ? { step } : undefined)),
     reportClosed: options.onClosed,

@@ -24,6 +24,8 @@ export interface SessionAttempt {
    * `channelRefused` (sshd's MaxSessions), calls it again with another connection.
    */
   openChannel<Channel>(open: (connection: SshConnection) => Promise<Channel>): Promise<Channel>;
+  /** The sign-in banner of `host` as plain text, once its connection is leased. */
+  getBanner(): string | null;
   /** Reports the step of the last hop, for a driver that connects that hop itself. */
   reportProgress(step: HopStep): void;
   reportClosed(reason: CloseReason): void;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 interface HideableViewProps {
   isVisible: boolean;
@@ -13,13 +13,10 @@ interface HideableViewProps {
  */
 export function HideableView({ isVisible, style, children }: HideableViewProps): ReactElement {
   return (
-    <View
-      collapsable={false}
-      aria-hidden={!isVisible}
-      pointerEvents={isVisible ? 'box-none' : 'none'}
-      style={[style, { opacity: isVisible ? 1 : 0 }]}
-    >
+    <View collapsable={false} aria-hidden={!isVisible} style={[style, !isVisible && styles.hidden]}>
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -87,7 +87,7 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
   const paddingLeft = coverage === 'navigator' ? insets.left : 0;
 
   return (
-    <HideableView isVisible={isHostsTab} style={StyleSheet.absoluteFill}>
+    <HideableView isVisible={isHostsTab} style={styles.layer}>
       <Animated.View
         collapsable={false}
         aria-hidden={!isShown}
@@ -132,3 +132,7 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
     </HideableView>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -116,6 +116,25 @@ describe('opening a channel', () => {
     await expect(TestShell.open(connection)).rejects.toMatchObject({ code: 'channelRefused' });
   });
 
+  it('starts two commands whose requests the server answers in reverse order', async () => {
+    const pendingReplies: (() => void)[] = [];
+    const connection = await signInToScriptedServer((client) =>
+      client.on('session', (acceptSession) =>
+        acceptSession().on('exec', (accept, _reject, { command }) => {
+          pendingReplies.unshift(() => void accept().end(command));
+          if (pendingReplies.length === 2) {
+            pendingReplies.forEach((sendReply) => sendReply());
+          }
+        }),
+      ),
+    );
+    const results = await Promise.all([
+      connection.runCommand('first', ''),
+      connection.runCommand('second', ''),
+    ]);
+    expect(results.map(({ stdout }) => stdout)).toEqual(['first', 'second']);
+  });
+
   it('rejects with timeout when the server never answers the shell request', async () => {
     const connection = await signInToScriptedServer(
       (client) =>

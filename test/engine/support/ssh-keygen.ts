@@ -1,0 +1,42 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { findCommand } from '../../../dev/servers/system-packages';
+
+function withKeyPath<Result>(callback: (keyPath: string) => Result): Result {
+  const directory = mkdtempSync(path.join(tmpdir(), 'fairlead-key-'));
+  try {
+    return callback(path.join(directory, 'key'));
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+function callSshKeygen(commandArguments: string[]): string {
+  const command = findCommand('ssh-keygen', 'openssh-client');
+  return execFileSync(command, commandArguments, { encoding: 'utf8' }).trim();
+}
+
+/** Generates a key with the space-separated ssh-keygen `options`. */
+export function runSshKeygen(
+  options: string,
+  passphrase = '',
+): { privateKey: string; publicKey: string } {
+  return withKeyPath((keyPath) => {
+    callSshKeygen(['-q', ...options.split(' '), '-N', passphrase, '-C', '', '-f', keyPath]);
+    return {
+      privateKey: readFileSync(keyPath, 'utf8'),
+      publicKey: readFileSync(`${keyPath}.pub`, 'utf8').trim(),
+    };
+  });
+}
+
+/** Returns the size that `ssh-keygen -l` prints for `publicKey`. */
+export function readBitCount(publicKey: string): number {
+  return withKeyPath((keyPath) => {
+    writeFileSync(keyPath, publicKey);
+    return parseInt(callSshKeygen(['-lf', keyPath]), 10);
+  });
+}

@@ -27,6 +27,6 @@ export async function renderApp({ device = 'phone', prepare }: RenderOptions = {
   await prepare?.(context);
 
   render(<Root services={context.services} />);
-  await screen.findByText('Hosts', { includeHiddenElements: true }, { timeout: 30_000 });
+  await screen.findByLabelText('Sections', { includeHiddenElements: true }, { timeout: 30_000 });
   return context.services;
 }

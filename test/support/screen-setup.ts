@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import registerRequireContext from 'babel-plugin-require-context-hook/register';
 import { setUpTests } from 'react-native-reanimated';
 
+// Hermes has no Buffer, and libraries choose their code path by it.
+Reflect.deleteProperty(globalThis, 'Buffer');
 registerRequireContext();
 setUpTests();
 
@@ -17,3 +19,13 @@ jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+// A build embeds the app config. The router reads its URL scheme.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = jest.requireActual('../../app.config').default;
+  return {
+    ...constants,
+    __esModule: true,
+    default: { ...constants.default, executionEnvironment: 'bare', expoConfig },
+  };
+});

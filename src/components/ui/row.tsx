@@ -49,7 +49,7 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View className="shrink grow">
+      <View className="flex-1">
         <Text variant="label" tone={tone} numberOfLines={2}>
           {title}
         </Text>

@@ -1,8 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useSetAtom } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '@/components/ui/logo';
 import { TAB_BAR_HEIGHT, useLayout } from '@/components/ui/use-layout';
+import { applyOpacity } from '@/theme/color';
+import { useTheme } from '@/theme/theme-context';
 import { FLOATING_SHADOW } from '@/theme/tokens';
 import { APP_TABS, currentRouteNameAtom } from './app-tabs';
 import { TabButton } from './tab-button';
@@ -15,6 +18,7 @@ interface NavigationBarProps {
 /** The floating tab bar in a compact window, and the rail in a regular one. */
 export function NavigationBar({ routeName, onNavigate }: NavigationBarProps): ReactElement {
   const { isCompact, isShort, insets, railEnd, tabBarOffset } = useLayout();
+  const { colors } = useTheme();
   const setCurrentRouteName = useSetAtom(currentRouteNameAtom);
   useEffect(() => setCurrentRouteName(routeName), [routeName, setCurrentRouteName]);
 
@@ -31,7 +35,12 @@ export function NavigationBar({ routeName, onNavigate }: NavigationBarProps): Re
 
   if (isCompact) {
     return (
-      <View style={[styles.floatingArea, { bottom: tabBarOffset }]}>
+      <View style={[styles.floatingArea, { paddingBottom: tabBarOffset }]}>
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          locations={[0, 0.7]}
+          style={[StyleSheet.absoluteFill, styles.fade]}
+        />
         <View
           role="tablist"
           aria-label="Sections"
@@ -59,9 +68,13 @@ export function NavigationBar({ routeName, onNavigate }: NavigationBarProps): Re
 const styles = StyleSheet.create({
   floatingArea: {
     position: 'absolute',
-    left: 16,
-    right: 16,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 16,
+    paddingTop: 20,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
 });

@@ -23,7 +23,12 @@ export function IframeTerminalPage({ ref, onMessage }: TerminalPageViewProps): R
     ref,
     () => ({
       postMessage: (message) => iframeRef.current?.contentWindow?.postMessage(message, '*'),
-      focus: () => iframeRef.current?.focus({ preventScroll: true }),
+      focus() {
+        // Focusing the iframe again would blur the field inside it.
+        if (document.activeElement !== iframeRef.current) {
+          iframeRef.current?.focus({ preventScroll: true });
+        }
+      },
       raiseKeyboard: () => undefined,
     }),
     [],

@@ -35,14 +35,14 @@ export function HostRow({
       {...pressableProps}
     >
       <HostIcon host={host} size={38} />
-      <View className="flex-1">
+      <View className="flex-1 gap-px">
         <Text variant="label" numberOfLines={1}>
           {getHostName(host)}
         </Text>
         <View className="flex-row items-center gap-1">
           {subtitle.isWarning && <TriangleAlert size={13} color={colors.warning} />}
           <Text
-            variant="footnote"
+            variant="caption"
             tone={subtitle.isWarning ? 'warning' : 'muted'}
             numberOfLines={1}
             className="shrink"

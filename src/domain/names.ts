@@ -19,7 +19,7 @@ export function sortByName<Item>(items: Iterable<Item>, getName: (item: Item) =>
       digits.padStart(PADDED_DIGIT_COUNT, '0'),
     ),
   }));
-  entries.sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey));
+  entries.sort((a, b) => (a.sortKey < b.sortKey ? -1 : Number(a.sortKey !== b.sortKey)));
   return entries.map((entry) => entry.item);
 }
 

@@ -8,7 +8,7 @@ export function NoResults({ onClear }: { onClear: () => void }): ReactElement {
     <EmptyState
       icon={SearchX}
       title="No matching hosts"
-      message="Search by label, address, username or folder name."
+      message="Try a label, address, username or folder."
     >
       <Button title="Clear search" variant="tinted" onPress={onClear} />
     </EmptyState>

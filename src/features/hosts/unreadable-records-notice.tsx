@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { useDialogs } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/notice';
+import { formatCount } from '@/domain/count-text';
 import { useAppContext } from '@/state/app-context';
 import {
   folderCollection,
@@ -16,7 +17,6 @@ import {
   discardUnreadableRecords,
   unreadableRecordsAtom,
 } from '@/state/storage/unreadable-records';
-import { formatCount } from './library-text';
 import { useFailureToast } from './use-failure-toast';
 
 const NOUNS_BY_COLLECTION_NAME = new Map([
@@ -66,6 +66,7 @@ export function UnreadableRecordsNotice(): ReactElement | null {
         title="Delete unreadable data"
         variant="destructive"
         size="small"
+        className="bg-background"
         onPress={() => void runAction(handleDiscard)}
       />
     </Notice>

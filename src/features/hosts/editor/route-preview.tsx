@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { HostIcon } from '@/components/host-icon';
 import { Text } from '@/components/ui/text';
 import { getHostName, type Host } from '@/domain/host';
+import { useServices } from '@/state/app-context';
 import { useTheme } from '@/theme/theme-context';
 
 type Hop = Pick<Host, 'id' | 'label' | 'address' | 'protocol' | 'iconRef'>;
@@ -14,17 +15,18 @@ const getHopName = (hop: Hop): string => getHostName(hop).trim() || 'New host';
 /** `hops` is in connection order and ends with the target. */
 export function RoutePreview({ hops }: { hops: Hop[] }): ReactElement {
   const { colors } = useTheme();
+  const { deviceNoun } = useServices().appInfo;
   return (
     <View
       accessible
       role="img"
-      aria-label={`This device to ${hops.map(getHopName).join(' to ')}`}
+      aria-label={`This ${deviceNoun} to ${hops.map(getHopName).join(' to ')}`}
       className="min-h-12 flex-row flex-wrap items-center gap-x-2 gap-y-2.5 px-4 py-3.5"
     >
       <View className="flex-row items-center gap-1.5">
         <TabletSmartphone size={16} color={colors.muted} />
         <Text variant="footnote" tone="muted">
-          This device
+          This {deviceNoun}
         </Text>
       </View>
       {hops.map((hop) => (

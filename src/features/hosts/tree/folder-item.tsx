@@ -4,11 +4,11 @@ import { memo } from 'react';
 import { Pressable } from 'react-native';
 import { FolderIcon } from '@/components/host-icon';
 import { Text } from '@/components/ui/text';
+import { formatCount } from '@/domain/count-text';
 import type { FolderTreeRow } from '@/domain/host-tree';
 import { useAppContext } from '@/state/app-context';
 import { toggleFolder } from '@/state/folders';
 import { useTheme } from '@/theme/theme-context';
-import { formatCount } from '../library-text';
 import { getIndentation } from '../indentation';
 import { useFailureToast } from '../use-failure-toast';
 import { MENU_PRESS_PROPS, TreeItem } from './tree-item';
@@ -29,7 +29,7 @@ export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }:
         aria-expanded={!folder.collapsed}
         aria-label={`${folder.name}, ${formatCount(hostCount, 'host')}`}
         onPress={() => void runAction(() => toggleFolder(context, folder.id))}
-        className="min-h-12 flex-row items-center gap-2 py-2 pr-9 active:bg-foreground/10"
+        className="min-h-12 flex-row items-center gap-2 py-2 pr-8 active:bg-foreground/10"
         style={{ paddingLeft: 8 + getIndentation(depth) }}
       >
         <Chevron size={17} color={colors.muted} />

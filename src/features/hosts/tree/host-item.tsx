@@ -40,7 +40,7 @@ export const HostItem = memo(function HostItem({ host, depth, folderPath }: Host
         folderPath={folderPath}
         trailing={isConnected && <StatusDot tone="success" label="Connected" />}
         onPress={() => openHost(context, host.id)}
-        className="min-h-[56px] pr-9"
+        className="min-h-[56px] pr-8"
         style={{ paddingLeft: 10 + getIndentation(depth) }}
       />
     </TreeItem>

@@ -35,11 +35,12 @@ export function TreeItem({ name, actions, isSelected, children }: TreeItemProps)
       <ContextMenu title={name} actions={actions}>
         {children}
       </ContextMenu>
-      <View className="absolute inset-y-0 -right-1 justify-center">
+      <View className="absolute inset-y-0 right-0 justify-center">
         <IconButton
           label="More"
           icon={EllipsisVertical}
           iconSize={16}
+          className="items-end rounded-button pr-2"
           onPress={() => dialogs.showActions({ title: name, actions })}
         />
       </View>

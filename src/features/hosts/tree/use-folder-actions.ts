@@ -8,7 +8,7 @@ import { listFolderContents } from '@/domain/folder-hierarchy';
 import { useAppContext } from '@/state/app-context';
 import { foldersAtom, hostsAtom } from '@/state/collections';
 import { deleteFolder, moveFolder, type FolderDeletion } from '@/state/folders';
-import { describeDependents, describeFolderContents } from '../library-text';
+import { describeDependents, describeFolderContents } from '../deletion-text';
 import { CYCLE_MESSAGE, requestFolderEditor } from '../folders/folder-editor-sheet';
 import { requestFolder, ROOT_NAME } from '../folders/folder-picker-sheet';
 import { useFailureToast } from '../use-failure-toast';

@@ -15,7 +15,7 @@ import { openHost } from '@/sessions/workspace/tabs';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { deleteHost, duplicateHost, moveHost, setHostPinned } from '@/state/hosts';
-import { describeDependents } from '../library-text';
+import { describeDependents } from '../deletion-text';
 import { requestFolder } from '../folders/folder-picker-sheet';
 import { retryAfterUpgrade } from '../retry-after-upgrade';
 import { useFailureToast } from '../use-failure-toast';

@@ -1,12 +1,9 @@
+import { formatCount } from '@/domain/count-text';
 import { getHostName, type Host } from '@/domain/host';
 import { listDependentsByDepth } from '@/domain/jump-chain';
 import { sortByName } from '@/domain/names';
 
 const MAX_LISTED_NAME_COUNT = 8;
-
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function formatNames(hosts: Host[]): string {
   const names = sortByName(hosts, getHostName).slice(0, MAX_LISTED_NAME_COUNT).map(getHostName);

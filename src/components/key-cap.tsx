@@ -74,7 +74,7 @@ export function KeyCap({
           tone={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={1.15}
-          className="text-[14px]"
+          className={label.length > 3 ? 'text-[13px]' : 'text-[14px]'}
         >
           {label}
         </Text>

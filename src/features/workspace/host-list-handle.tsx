@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
+  useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -41,10 +42,14 @@ export function HostListHandle({
   const { isCompact } = useLayout();
   const startX = isCollapsed ? edges.collapsed : edges.expanded;
   const Chevron = isCollapsed ? ChevronRight : ChevronLeft;
+  // The handle follows the pointer, so a drag can end as a press on it.
+  const hasDragged = useSharedValue(false);
 
   const drag = Gesture.Pan()
     .enabled(!isCompact)
     .activeOffsetX([-8, 8])
+    .onBegin(() => hasDragged.set(false))
+    .onStart(() => hasDragged.set(true))
     .onUpdate(({ translationX }) => {
       edgeX.set(clamp(startX + translationX, edges.collapsed, edges.expanded));
     })
@@ -58,13 +63,20 @@ export function HostListHandle({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: edgeX.get() }] }));
   const position = { top: centerY - HANDLE_HEIGHT / 2, left: isCollapsed ? 0 : -TOUCH_WIDTH };
 
+  function handlePress(): void {
+    if (!hasDragged.get()) {
+      onCollapsedChange(!isCollapsed);
+    }
+    hasDragged.set(false);
+  }
+
   return (
     <GestureDetector gesture={drag}>
       <Animated.View style={[{ position: 'absolute' }, position, slideStyle]}>
         <Pressable
           role="button"
           aria-label={isCollapsed ? 'Show host list' : 'Hide host list'}
-          onPress={() => onCollapsedChange(!isCollapsed)}
+          onPress={handlePress}
           className={mergeClasses('active:opacity-70', isCollapsed ? 'items-start' : 'items-end')}
           style={{ width: TOUCH_WIDTH }}
         >

@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useDialogs } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
 import { useLayout } from '@/components/ui/use-layout';
@@ -34,13 +34,13 @@ export function TabStrip({ onBack }: { onBack?: () => void }): ReactElement {
   const activeSummary = summaries.find(({ id }) => id === activeTab?.id);
 
   const scrollView = useRef<ScrollView>(null);
-  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
-  const activeOffset = activeTab ? tabOffsets[activeTab.id] : undefined;
+  const [tabFrames, setTabFrames] = useState<Record<string, LayoutRectangle>>({});
+  const activeFrame = activeTab ? tabFrames[activeTab.id] : undefined;
   useEffect(() => {
-    if (activeOffset !== undefined) {
-      scrollView.current?.scrollTo({ x: Math.max(activeOffset - SCROLL_MARGIN, 0) });
+    if (activeFrame) {
+      scrollView.current?.scrollTo({ x: Math.max(activeFrame.x - SCROLL_MARGIN, 0) });
     }
-  }, [activeOffset]);
+  }, [activeFrame]);
 
   return (
     <View className="flex-row items-center px-1" style={{ height: TAB_STRIP_HEIGHT }}>
@@ -61,7 +61,7 @@ export function TabStrip({ onBack }: { onBack?: () => void }): ReactElement {
                 tab={summary}
                 isActive={summary === activeSummary}
                 onLayout={({ nativeEvent: { layout } }) =>
-                  setTabOffsets((offsets) => ({ ...offsets, [summary.id]: layout.x }))
+                  setTabFrames((frames) => ({ ...frames, [summary.id]: layout }))
                 }
               />
             ))}

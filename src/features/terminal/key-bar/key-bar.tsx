@@ -1,12 +1,13 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { KEY_CAP_SIZE, KeyCap } from '@/components/key-cap';
 import { useLayout, type Layout } from '@/components/ui/use-layout';
 import { hideKeyboard, showKeyboard } from '@/sessions/terminal/terminal-commands';
 import { useAppContext } from '@/state/app-context';
 import { ARROW_KEYS, CONTROL_KEYS, KEY_PAGES, type KeyPage } from './key-definitions';
+import { ScrollingKeyRow } from './scrolling-key-row';
 import { InputKeys, ModifierKey } from './terminal-keys';
 
 const KEY_GAP = 4;
@@ -22,9 +23,7 @@ function getMetrics({ width, insets, isCompact, isShort }: Layout) {
   const keyWidth = isSingleRow
     ? KEY_CAP_SIZE
     : (contentWidth + KEY_GAP) / KEYS_PER_COMPACT_ROW - KEY_GAP;
-  // Beside 3 fixed keys, 4.5 keys fill the space of 5: the cut key shows that the row scrolls.
-  const pageKeyWidth = isSingleRow ? keyWidth : (5 * keyWidth) / 4.5;
-  return { padding, isSingleRow, keyWidth, pageKeyWidth };
+  return { padding, isSingleRow, keyWidth };
 }
 
 /** Excludes the bottom inset, which the bar fills while the keyboard is closed. */
@@ -40,7 +39,7 @@ export function KeyBar({ sessionId }: { sessionId: string }): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [page, setPage] = useState<KeyPage>('symbols');
   const { insets } = layout;
-  const { padding, isSingleRow, keyWidth, pageKeyWidth } = getMetrics(layout);
+  const { padding, isSingleRow, keyWidth } = getMetrics(layout);
   const groupClasses = isSingleRow ? 'mr-2 flex-row gap-1' : 'flex-row gap-1';
 
   function renderPageKey(label: string, keyPage: KeyPage): ReactElement {
@@ -84,16 +83,9 @@ export function KeyBar({ sessionId }: { sessionId: string }): ReactElement {
           </View>
         </View>
         <View className={isSingleRow ? 'flex-1 flex-row gap-3' : 'flex-row gap-1'}>
-          <ScrollView
-            key={page}
-            horizontal
-            keyboardShouldPersistTaps="always"
-            showsHorizontalScrollIndicator={false}
-            className="flex-1 rounded-key"
-            contentContainerClassName="gap-1"
-          >
-            <InputKeys sessionId={sessionId} keys={KEY_PAGES[page]} keyWidth={pageKeyWidth} />
-          </ScrollView>
+          <ScrollingKeyRow key={page}>
+            <InputKeys sessionId={sessionId} keys={KEY_PAGES[page]} keyWidth={keyWidth} />
+          </ScrollingKeyRow>
           <View className="flex-row gap-1">
             {renderPageKey('123', 'digits')}
             {renderPageKey('fn', 'functions')}

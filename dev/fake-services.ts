@@ -18,6 +18,8 @@ import { FakeInstallMarker } from './install-marker.fake';
 import { FakeBilling } from './billing.fake';
 import { FakeAppInfo } from './app-info.fake';
 import { FakeMailComposer } from './mail-composer.fake';
+import { FakeClock } from './clock.fake';
+import { FakeDeviceAuthentication } from './device-authentication.fake';
 
 const EmptyView = (): null => null;
 
@@ -49,6 +51,8 @@ export function createFakeServices() {
     billing: new FakeBilling(),
     appInfo: new FakeAppInfo(),
     mailComposer: new FakeMailComposer(),
+    clock: new FakeClock(),
+    deviceAuthentication: new FakeDeviceAuthentication(),
     ...views,
   } satisfies Services;
 }

@@ -21,6 +21,8 @@ import { deviceInstallMarker } from './install-marker';
 import { loadBilling } from '../../modules/billing/src/load-billing';
 import { deviceAppInfo } from './app-info';
 import { deviceMailComposer } from './mail-composer';
+import { deviceClock } from './clock';
+import { deviceAuthentication } from './device-authentication';
 
 export function createDeviceServices(): Services {
   const engine = loadEngine();
@@ -44,6 +46,8 @@ export function createDeviceServices(): Services {
     billing: loadBilling(),
     appInfo: deviceAppInfo,
     mailComposer: deviceMailComposer,
+    clock: deviceClock,
+    deviceAuthentication,
     ContextMenu: NativeContextMenu,
     TerminalPageView: WebViewTerminalPage,
   };

@@ -20,6 +20,8 @@ import type { InstallMarker } from './install-marker';
 import type { Billing } from './billing';
 import type { AppInfo } from './app-info';
 import type { MailComposer } from './mail-composer';
+import type { Clock } from './clock';
+import type { DeviceAuthentication } from './device-authentication';
 
 /** Everything that the app needs from the device. An entry point hands it to `Root`. */
 export interface Services {
@@ -42,6 +44,8 @@ export interface Services {
   billing: Billing;
   appInfo: AppInfo;
   mailComposer: MailComposer;
+  clock: Clock;
+  deviceAuthentication: DeviceAuthentication;
   ContextMenu: ComponentType<ContextMenuProps>;
   TerminalPageView: ComponentType<TerminalPageViewProps>;
 }

@@ -19,6 +19,12 @@ export const hostEditorPrompts = createPromptQueue<HostEditorRequest, Host>();
 export const hostPickerPrompts = createPromptQueue<HostPickerRequest, Host>();
 export const newKeyPrompts = createPromptQueue<'generate' | 'import', SshKey>();
 
+export function cancelFeaturePrompts(context: AppContext): void {
+  for (const queue of [proUpgradePrompts, hostEditorPrompts, hostPickerPrompts, newKeyPrompts]) {
+    queue.cancelAll(context);
+  }
+}
+
 /** Opens the Paywall. Resolves with true when it closes with Pro unlocked. */
 export async function requestProUpgrade(
   context: AppContext,

@@ -15,6 +15,7 @@ export interface PromptQueue<Request, Answer> {
   currentAtom: Atom<Prompt<Request, Answer> | null>;
   /** Resolves with the answer, or with null when the user cancels or `signal` aborts. */
   request: (context: AppContext, request: Request, signal?: AbortSignal) => Promise<Answer | null>;
+  cancelAll: (context: AppContext) => void;
 }
 
 /** Defines a queue of requests that code awaits and that one view answers in order. */
@@ -23,6 +24,7 @@ export function createPromptQueue<Request, Answer>(): PromptQueue<Request, Answe
 
   return {
     currentAtom: atom((get) => get(promptsAtom)[0] ?? null),
+    cancelAll: ({ store }) => store.get(promptsAtom).forEach((prompt) => prompt.respond(null)),
     request: (context, request, signal) =>
       new Promise((resolve) => {
         if (signal?.aborted) {

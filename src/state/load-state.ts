@@ -6,6 +6,7 @@ import {
   knownHostCollection,
   rdpCertPinCollection,
 } from './collections';
+import { lockRecord } from './lock/lock-record';
 import { deleteOrphanedSecrets, isSecretRef } from './secrets';
 import { initializeSettings, settingsRecord } from './settings';
 import { getStorageKey, type Collection, type StoreName } from './storage/collection';
@@ -20,6 +21,7 @@ const COLLECTIONS: readonly Collection[] = [
   knownHostCollection,
   rdpCertPinCollection,
   settingsRecord.collection,
+  lockRecord.collection,
 ];
 
 /** Loads every stored record. Rejects when a store cannot be read, and can then be retried. */

@@ -1,12 +1,21 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { useId, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DialogProvider } from './dialogs';
 import { SheetStackContext } from './sheet-stack';
 import { ToastProvider } from './toast';
 
+interface OverlayHostProps {
+  /** Sheets keep their state but cannot be seen or focused, and toasts are not shown. */
+  areOverlaysHidden?: boolean;
+  children: ReactNode;
+}
+
 /** Draws the sheets, dialogs and toasts of `children` above them. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+export function OverlayHost({
+  areOverlaysHidden = false,
+  children,
+}: OverlayHostProps): ReactElement {
   const portalHostName = useId();
   const [sheetIds, setSheetIds] = useState<string[]>([]);
   const stack = useMemo(
@@ -16,14 +25,23 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <SheetStackContext value={stack}>
-      <ToastProvider>
+      <ToastProvider isMuted={areOverlaysHidden}>
         <DialogProvider>
           <View aria-hidden={sheetIds.length > 0} collapsable={false} className="flex-1">
             {children}
           </View>
-          <PortalHost name={portalHostName} />
+          <View
+            style={[StyleSheet.absoluteFill, styles.sheets, areOverlaysHidden && styles.hidden]}
+          >
+            <PortalHost name={portalHostName} />
+          </View>
         </DialogProvider>
       </ToastProvider>
     </SheetStackContext>
   );
 }
+
+const styles = StyleSheet.create({
+  sheets: { pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+});

@@ -1,10 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { mergeClasses } from './class-names';
 import { IconButton } from './icon-button';
+import { InputActivityContext } from './input-activity';
 import { MAX_FONT_SCALE, Text } from './text';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -12,8 +13,10 @@ export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 /** A bare themed input. Autocorrect, capitals and smart punctuation are off unless overridden. */
 export function Input({ className, ...props }: InputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const reportActivity = use(InputActivityContext);
   return (
     <TextInput
+      onChange={reportActivity}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

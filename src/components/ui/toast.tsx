@@ -38,7 +38,13 @@ export function useToast(): Toast {
   return toast;
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+interface ToastProviderProps {
+  /** Holds the latest message back until it is false. */
+  isMuted: boolean;
+  children: ReactNode;
+}
+
+export function ToastProvider({ isMuted, children }: ToastProviderProps): ReactElement {
   const [message, setMessage] = useState<ToastMessage | null>(null);
   const toast = useMemo<Toast>(
     () => ({
@@ -49,18 +55,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 
   useEffect(() => {
-    if (!message) {
+    if (!message || isMuted) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(() => setMessage(null), DURATIONS_MS[message.tone]);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [message, isMuted]);
 
   return (
     <ToastContext value={toast}>
       {children}
-      {message && <ToastView key={message.text} {...message} />}
+      {message && !isMuted && <ToastView key={message.text} {...message} />}
     </ToastContext>
   );
 }

@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Palette from 'lucide-react-native/icons/palette';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -8,6 +9,7 @@ import type { ComponentType } from 'react';
 import type { IconComponent } from '@/components/ui/icon';
 import { THEMES } from '@/theme/themes';
 import { TILE_COLORS } from '@/theme/tokens';
+import { SecuritySettings } from '../lock/security-settings';
 import { LicenceSettings } from '../paywall/licence-settings';
 import { AppearanceSettings } from './appearance-settings';
 import { NoticesSettings } from './notices-settings';
@@ -51,6 +53,18 @@ export const LICENCE_SECTION: SettingsSection = {
 
 export const SETTINGS_SECTIONS: SettingsSection[] = [
   APPEARANCE_SECTION,
+  {
+    title: 'Security',
+    icon: Lock,
+    color: TILE_COLORS.green,
+    Content: SecuritySettings,
+    rowKeywords: {
+      'App lock': 'face id touch id fingerprint biometrics passcode pin',
+      'Lock delay': 'inactivity timeout auto-lock',
+      'Require passcode': 'pin biometrics',
+      'Change passcode': 'pin',
+    },
+  },
   {
     title: 'Terminal',
     icon: SquareTerminal,

@@ -3,10 +3,12 @@ import { useAtomValue } from 'jotai';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { OverlayHost } from '@/components/ui/overlay-host';
+import { isLockedAtom } from '@/state/lock/lock-record';
 import { ConnectionPromptLayer } from '../connection/connection-prompt-layer';
 import { HostEditorLayer } from '../hosts/host-editor-layer';
 import { HostPickerLayer } from '../hosts/host-picker-layer';
 import { NewKeyLayer } from '../keys/new-key-layer';
+import { LockGate } from '../lock/lock-gate';
 import { PaywallLayer } from '../paywall/paywall-layer';
 import { workspaceCoverageAtom } from '../workspace/workspace-coverage';
 import { WorkspaceLayer } from '../workspace/workspace-layer';
@@ -16,22 +18,32 @@ interface AppLayersProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-/** From the bottom: the navigator, the workspace, then sheets in the order that they open. */
+/** From the bottom: the navigator, the workspace, sheets in the order that they open, the lock. */
 export function AppLayers({ routes }: AppLayersProps): ReactElement {
+  const isLocked = useAtomValue(isLockedAtom);
   const isHostsTab = useAtomValue(currentRouteNameAtom) === 'hosts';
   const isNavigatorCovered = useAtomValue(workspaceCoverageAtom) === 'navigator';
 
   return (
-    <OverlayHost>
-      <View aria-hidden={isNavigatorCovered} collapsable={false} className="flex-1">
-        <ExpoRoot context={routes} />
-      </View>
-      <WorkspaceLayer isHostsTab={isHostsTab} onShowHostsTab={() => router.navigate('/hosts')} />
-      <ConnectionPromptLayer />
-      <HostEditorLayer />
-      <HostPickerLayer />
-      <NewKeyLayer />
-      <PaywallLayer />
-    </OverlayHost>
+    <LockGate>
+      <OverlayHost areOverlaysHidden={isLocked}>
+        <View
+          aria-hidden={isNavigatorCovered}
+          collapsable={false}
+          style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}
+        >
+          <ExpoRoot context={routes} />
+        </View>
+        <WorkspaceLayer
+          isHostsTab={isHostsTab && !isLocked}
+          onShowHostsTab={() => router.navigate('/hosts')}
+        />
+        <ConnectionPromptLayer />
+        <HostEditorLayer />
+        <HostPickerLayer />
+        <NewKeyLayer />
+        <PaywallLayer />
+      </OverlayHost>
+    </LockGate>
   );
 }

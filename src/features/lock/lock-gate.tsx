@@ -1,0 +1,50 @@
+import { useAtomValue } from 'jotai';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { InputActivityContext } from '@/components/ui/input-activity';
+import { OverlayHost } from '@/components/ui/overlay-host';
+import { subscribeToInput } from '@/sessions/terminal/terminal-input';
+import { useAppContext } from '@/state/app-context';
+import { reportActivity, watchInactivity } from '@/state/lock/inactivity';
+import { isLockedAtom, isLockEnabledAtom } from '@/state/lock/lock-record';
+import { LockScreen } from './lock-screen';
+
+/** Times the user's inactivity in `children`, and covers them while the app is locked. */
+export function LockGate({ children }: { children: ReactNode }): ReactElement {
+  const context = useAppContext();
+  const isEnabled = useAtomValue(isLockEnabledAtom);
+  const isLocked = useAtomValue(isLockedAtom);
+  // A new key discards the drafts and open sheets that were behind the lock.
+  const [eraseCount, setEraseCount] = useState(0);
+  const handleActivity = useCallback(() => reportActivity(context), [context]);
+
+  useEffect(() => {
+    context.services.screenPrivacy.setCoverEnabled(isEnabled);
+    return isEnabled ? watchInactivity(context) : undefined;
+  }, [context, isEnabled]);
+  useEffect(() => subscribeToInput(context, handleActivity), [context, handleActivity]);
+  // Before the Lock screen mounts, so that its own input keeps the focus.
+  useEffect(() => context.store.sub(isLockedAtom, () => Keyboard.dismiss()), [context]);
+
+  return (
+    <>
+      <View
+        key={eraseCount}
+        aria-hidden={isLocked}
+        collapsable={false}
+        onTouchStart={handleActivity}
+        onPointerDown={handleActivity}
+        className="flex-1"
+      >
+        <InputActivityContext value={handleActivity}>{children}</InputActivityContext>
+      </View>
+      {isLocked && (
+        <View aria-modal role="dialog" aria-label="Lock screen" className="absolute inset-0">
+          <OverlayHost>
+            <LockScreen onErased={() => setEraseCount(eraseCount + 1)} />
+          </OverlayHost>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { KeyboardInteractiveChallenge } from '@/services/ssh-client';
+import type { KeyboardInteractiveChallenge, SshConnectionOptions } from '@/services/ssh-client';
 
 import { startScriptedSshServer } from './support/scripted-ssh-server';
 import { startSshServer } from './support/servers';
@@ -187,16 +187,19 @@ describe('keyboard-interactive authentication', () => {
     expect(receivedAnswers).toEqual(['A-17', '123456']);
   });
 
-  describe('when the server takes 4 s to approve an answer', () => {
-    async function authenticate(stepTimeoutMs: number, challengeReplyTimeoutMs: number) {
+  describe('after an answer that the server has to approve', () => {
+    async function authenticate(
+      waitForApproval: () => Promise<void>,
+      options: Partial<SshConnectionOptions>,
+    ) {
       const endpoint = await startScriptedSshServer((client) =>
         client.on('authentication', (request) => {
           if (request.method === 'keyboard-interactive') {
-            request.prompt('Option: ', () => void sleep(4_000).then(() => request.accept()));
+            request.prompt('Option: ', () => void waitForApproval().then(() => request.accept()));
           }
         }),
       );
-      const connection = await connectTo(endpoint, { stepTimeoutMs, challengeReplyTimeoutMs });
+      const connection = await connectTo(endpoint, options);
       return connection.authenticate('tester', {
         method: 'keyboardInteractive',
         answerChallenge: async () => ['push'],
@@ -204,11 +207,14 @@ describe('keyboard-interactive authentication', () => {
     }
 
     it('waits beyond stepTimeoutMs', async () => {
-      expect(await authenticate(2_000, 60_000)).toMatchObject({ isAuthenticated: true });
+      const status = await authenticate(() => sleep(4_000), { stepTimeoutMs: 3_000 });
+      expect(status.isAuthenticated).toBe(true);
     });
 
     it('rejects with timeout after challengeReplyTimeoutMs', async () => {
-      await expect(authenticate(15_000, 100)).rejects.toMatchObject({ code: 'timeout' });
+      await expect(
+        authenticate(() => new Promise(() => {}), { challengeReplyTimeoutMs: 100 }),
+      ).rejects.toMatchObject({ code: 'timeout' });
     });
   });
 });

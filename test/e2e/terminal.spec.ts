@@ -6,7 +6,14 @@ import { storeServerHost } from '../engine/support/server-hosts';
 import { DeviceInput } from './support/device-input';
 import { test as base, expect } from './support/fixtures';
 import { getTerminal, getTerminals, type TerminalDriver } from './support/terminal';
-import { dragBy, getBox, getKeyBar, splitActivePane, tapKeys } from './support/workspace';
+import {
+  activatePane,
+  dragBy,
+  getBox,
+  getKeyBar,
+  splitActivePane,
+  tapKeys,
+} from './support/workspace';
 
 const TABLET_LANDSCAPE = { width: 1194, height: 834 };
 const TABLET_PORTRAIT = { width: 834, height: 1194 };
@@ -94,6 +101,7 @@ test('check 6: a vertical and a horizontal split give three panes with their own
   await expect(getTerminals(page)).toHaveCount(3);
   const processIds = new Set<string>();
   for (const index of [0, 1, 2]) {
+    await activatePane(page, index);
     processIds.add(await readOutput(getTerminal(page, index), 'echo $$'));
   }
   expect(processIds.size).toBe(3);
@@ -111,6 +119,7 @@ test('stty size follows a split and a rotation', async ({ page, openShell }) => 
   const fullSize = await readSize(terminal);
 
   await splitActivePane(page, 'vertically');
+  await activatePane(page, 0);
   await pollColumns(terminal).toBeLessThan(fullSize.columns / 2);
   const splitSize = await readSize(terminal);
 
@@ -123,6 +132,7 @@ test('dragging a divider resizes the shell', async ({ page, openShell }) => {
   const terminal = await openShell();
   const fullSize = await readSize(terminal);
   await splitActivePane(page, 'vertically');
+  await activatePane(page, 0);
   await pollColumns(terminal).toBeLessThan(fullSize.columns / 2);
 
   await dragBy(page.getByRole('slider', { name: 'Pane width' }), { x: 200, y: 0 });

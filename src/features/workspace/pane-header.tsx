@@ -12,6 +12,8 @@ import type { Tab } from '@/sessions/workspace/workspace-state';
 import { useAppContext } from '@/state/app-context';
 import { SessionStatusDot } from './session-status-dot';
 
+const EN_SPACE = '\u2002';
+
 interface PaneHeaderProps {
   session: Session;
   tab: Tab;
@@ -36,18 +38,12 @@ export function PaneHeader({ session, tab }: PaneHeaderProps): ReactElement {
           variant="label"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
-          className="shrink text-[13px]"
+          className="flex-1 text-[13px]"
         >
           {host && getHostName(host)}
-        </Text>
-        <Text
-          variant="caption"
-          tone="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          className="flex-1"
-        >
-          {detail}
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+            {detail && `${EN_SPACE}${detail}`}
+          </Text>
         </Text>
       </Pressable>
       {hasButtons && (

@@ -44,7 +44,9 @@ export function TabPill({ tab, isActive, onLayout }: TabPillProps): ReactElement
           isActive ? 'pr-0' : 'pr-3',
         )}
       >
-        <Icon size={16} color={colors[tone]} />
+        <View>
+          <Icon size={16} color={colors[tone]} />
+        </View>
         <Text
           variant="label"
           tone={tone}

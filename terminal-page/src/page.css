@@ -29,7 +29,7 @@ body {
 /* The fit addon reserves the right margin for the scroll bar. */
 .terminal-container {
   position: absolute;
-  inset: 8px 0 4px 14px;
+  inset: 8px 0 4px 10px;
 }
 
 .xterm .xterm-viewport {

@@ -1,7 +1,9 @@
 import type { Terminal } from '@xterm/xterm';
 import { appendElement } from './dom';
 
-const UPDATE_INTERVAL_MS = 100;
+/** The text is updated when output pauses, because each update costs a layout. */
+const IDLE_DELAY_MS = 50;
+const MAX_DELAY_MS = 1_000;
 
 function readVisibleText({ buffer, rows }: Terminal): string {
   let text = '';
@@ -21,17 +23,20 @@ export function mirrorScreenText(terminal: Terminal): void {
   const element = appendElement('screen-text');
   element.setAttribute('role', 'document');
   element.setAttribute('aria-label', 'Terminal screen');
-  let isUpdateScheduled = false;
+  let idleTimer: number | undefined;
+  let maxDelayTimer: number | undefined;
+
+  function updateText(): void {
+    window.clearTimeout(idleTimer);
+    window.clearTimeout(maxDelayTimer);
+    maxDelayTimer = undefined;
+    element.textContent = readVisibleText(terminal);
+  }
 
   function scheduleUpdate(): void {
-    if (isUpdateScheduled) {
-      return;
-    }
-    isUpdateScheduled = true;
-    window.setTimeout(() => {
-      isUpdateScheduled = false;
-      element.textContent = readVisibleText(terminal);
-    }, UPDATE_INTERVAL_MS);
+    window.clearTimeout(idleTimer);
+    idleTimer = window.setTimeout(updateText, IDLE_DELAY_MS);
+    maxDelayTimer ??= window.setTimeout(updateText, MAX_DELAY_MS);
   }
 
   terminal.onWriteParsed(scheduleUpdate);

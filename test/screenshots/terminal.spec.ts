@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import { DeviceInput } from '../e2e/support/device-input';
+import { expect, test } from '../e2e/support/fixtures';
+import { getTerminal, getTerminals } from '../e2e/support/terminal';
+import { getBox } from '../e2e/support/workspace';
+import { storeTrustedHost } from '../support/fake-hosts';
+import { capture } from './support/capture';
+
+test.use({ hasTouch: true });
+
+async function runCommands(page: Page, ...commands: string[]): Promise<void> {
+  for (const command of commands) {
+    await getTerminal(page).run(command);
+  }
+}
+
+/** Returns a point near the start of the second row. */
+async function getOutputPoint(page: Page): Promise<{ x: number; y: number }> {
+  const { x, y } = await getBox(getTerminals(page));
+  return { x: x + 80, y: y + 34 };
+}
+
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp({ path: '/hosts', seed: (context) => storeTrustedHost(context, { id: 'web-01' }) });
+  await page.getByRole('button', { name: /^web-01/ }).click();
+  await getTerminal(page).waitForText('$');
+});
+
+test('selection and find', async ({ page }) => {
+  await runCommands(page, 'systemctl status nginx', 'git log --oneline -3');
+  const device = await DeviceInput.connect(page);
+  await device.touch('touchStart', [await getOutputPoint(page)]);
+  await expect(getTerminal(page).frame.locator('.selection-handle').first()).toBeVisible();
+  await device.touch('touchEnd', []);
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
+  await capture(page, 'terminal-selection');
+
+  await getTerminal(page).press('Meta+f');
+  await page.getByRole('searchbox', { name: 'Find in terminal' }).fill('nginx');
+  await expect(page.getByText(/^\d+ of \d+$/)).toBeVisible();
+  await capture(page, 'terminal-find');
+});
+
+test('confirmations', async ({ page }) => {
+  await runCommands(page, 'echo https://example.com/runbooks/nginx');
+  await getTerminal(page).waitForText(/^https/m);
+  await (await DeviceInput.connect(page)).tap(await getOutputPoint(page));
+  await expect(page.getByRole('button', { name: 'Open link' })).toBeVisible();
+  await capture(page, 'terminal-link');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.evaluate(() =>
+    window.fairlead.services.clipboard.writeText('cd /srv/app\ngit pull\n./deploy.sh production\n'),
+  );
+  await getTerminal(page).press('Meta+v');
+  await expect(page.getByText('Paste 3 lines?')).toBeVisible();
+  await capture(page, 'terminal-paste');
+});

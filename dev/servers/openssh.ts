@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { SshAuthMethod } from '../../src/services/ssh-client';
@@ -33,6 +33,23 @@ function configurePam(account: ServerAccount): Record<string, string> {
   };
 }
 
+function isPamCopyOf(account: ServerAccount, directory: string): boolean {
+  try {
+    return readFileSync(path.join(directory, 'sshd'), 'utf8').includes(account.rootDirectory);
+  } catch {
+    return false; // Another user's directory, or one that its process has just removed.
+  }
+}
+
+/** pam_wrapper copies the stack to /tmp/pam.* for each process, and a killed one leaves its copy. */
+function removePamCopies(account: ServerAccount): void {
+  readdirSync('/tmp')
+    .filter((name) => name.startsWith('pam.'))
+    .map((name) => path.join('/tmp', name))
+    .filter((directory) => isPamCopyOf(account, directory))
+    .forEach((directory) => rmSync(directory, { recursive: true, force: true }));
+}
+
 function formatConfig(settings: SshServerSettings, usesPam: boolean): string {
   const { address, port, authMethods, hostKeyPaths, bannerPath, configLines } = settings;
   const methods = authMethods?.map((method) => METHOD_NAMES[method]).join(',');
@@ -59,6 +76,7 @@ function formatConfig(settings: SshServerSettings, usesPam: boolean): string {
 
 export const openSsh: SshImplementation = {
   authRequestPattern: /userauth-request for user/g,
+  removeTemporaryFiles: removePamCopies,
 
   configure(settings) {
     const { account, authMethods, logPath } = settings;

@@ -18,4 +18,6 @@ export interface SshImplementation {
   configure(settings: SshServerSettings): ServerCommand;
   /** A global pattern that matches the log at least once for each authentication request. */
   authRequestPattern: RegExp;
+  /** Removes what the killed server left outside the account's root directory. */
+  removeTemporaryFiles?(account: ServerAccount): void;
 }

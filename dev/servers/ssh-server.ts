@@ -164,6 +164,7 @@ export class SshServer implements Endpoint {
   async kill(): Promise<void> {
     await this.process?.kill();
     this.process = null;
+    this.implementation.removeTemporaryFiles?.(this.account);
   }
 
   /** Ends the server and deletes its files. */

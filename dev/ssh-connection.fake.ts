@@ -78,13 +78,13 @@ export class FakeSshConnection implements SshConnection {
   async listAuthMethods(username: string): Promise<SshAuthStatus> {
     await this.waitForStep();
     this.client.authAttempts.push({ address: this.address, username, method: 'none' });
-    this.username = username;
     return this.getAuthStatus(false);
   }
 
   async authenticate(username: string, credential: SshCredential): Promise<SshAuthStatus> {
     await this.waitForStep();
     const { method } = credential;
+    this.username = username;
     this.client.authAttempts.push({ address: this.address, username, method });
     const isOffered = this.getConfig().authSteps[this.passedAuthStepCount]?.includes(method);
     const isAccepted = isOffered === true && (await this.checkCredential(credential));

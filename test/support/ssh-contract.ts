@@ -182,6 +182,17 @@ export function describeSshContract(createEnvironment: () => ContractEnvironment
       expect(status).toMatchObject({ isAuthenticated, isPartialSuccess: false });
     });
 
+    it('returns the methods and the banner for a key sent without listAuthMethods', async () => {
+      const server = await environment.startServer({ authMethods: ['password'], banner: 'Notice' });
+
+      expect(await sendKey(await connectTo(server), server)).toEqual({
+        isAuthenticated: false,
+        isPartialSuccess: false,
+        methods: ['password'],
+        banner: 'Notice',
+      });
+    });
+
     it('reports partial success with the remaining method', async () => {
       const server = await environment.startServer({ authMethods: ['key', 'password'] });
       const { connection } = await beginSignIn(server);

@@ -1,6 +1,6 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/theme/theme-context';
@@ -18,13 +18,13 @@ export function ClosedBanner({ reason, onReconnect }: ClosedBannerProps): ReactE
     <>
       {/* Shortens the content before it, whose last lines often say why the session ended. */}
       <View className="h-20" />
-      <View style={styles.area}>
+      <View className="absolute left-2.5 right-2.5 bottom-2.5 items-center">
         <View
           role="alert"
           className="w-full max-w-[520px] flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card border border-border bg-card py-2 pl-3.5 pr-2"
           style={{ boxShadow: FLOATING_SHADOW }}
         >
-          <View className="grow basis-40 flex-row items-center gap-3">
+          <View className="shrink grow basis-40 flex-row items-center gap-3">
             <Unplug size={20} color={colors.warning} />
             <View className="flex-1">
               <Text variant="label">Connection closed</Text>
@@ -39,14 +39,3 @@ export function ClosedBanner({ reason, onReconnect }: ClosedBannerProps): ReactE
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  area: {
-    position: 'absolute',
-    left: 10,
-    right: 10,
-    bottom: 10,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-});

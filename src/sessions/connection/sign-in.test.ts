@@ -69,6 +69,15 @@ describe('method order', () => {
     ]);
   });
 
+  it('sends the key again when the server asks for it after the password', async () => {
+    const { session } = await startSignIn(
+      { privateKey, password: 'secret' },
+      { authSteps: [['password'], ['key']] },
+    );
+
+    expect((await session.waitForOutcome()).state).toBe('open');
+  });
+
   it('names the rejected key in the password prompt that follows', async () => {
     const { context } = await startSignIn({ privateKey }, { acceptsKeys: false });
 

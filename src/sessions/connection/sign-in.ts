@@ -23,6 +23,13 @@ interface MethodResult {
   sent: AcceptedCredential[];
 }
 
+const KEY_ASSUMED_STATUS: SshAuthStatus = {
+  isAuthenticated: false,
+  methods: ['key'],
+  isPartialSuccess: false,
+  banner: null,
+};
+
 const FALLBACK_METHODS: SshAuthMethod[] = ['key', 'password', 'keyboardInteractive'];
 
 /** Tries the host's `authMethod` first, then each method that the server asks for, once. */
@@ -42,7 +49,9 @@ export async function signIn(
 
   const username = await credentials.getUsername();
   const accepted: AcceptedCredential[] = [];
-  let status = await connection.listAuthMethods(username);
+  // A key that needs no prompt is sent without the query for methods, which saves a round trip.
+  const startsWithKey = host.authMethod === 'key' && key?.hasPassphrase === false;
+  let status = startsWithKey ? KEY_ASSUMED_STATUS : await connection.listAuthMethods(username);
   for (;;) {
     credentials.showServerMessage(status.banner ?? '');
     if (status.isAuthenticated) {
@@ -60,10 +69,14 @@ export async function signIn(
     }
     untriedMethods.delete(method);
 
+    const wasAssumed = status === KEY_ASSUMED_STATUS;
     const result = await tryMethod(connection, username, method, key, credentials);
     status = result.status;
     if (status.isAuthenticated || status.isPartialSuccess) {
       accepted.push(...result.sent);
+    } else if (wasAssumed && !status.methods.includes('key')) {
+      // The server takes no key at this step, and may ask for one after another factor.
+      untriedMethods.add('key');
     } else if (method === 'key') {
       credentials.rejectedKeyName = key?.name ?? null;
     } else if (result.sent.length > 0) {

@@ -10,6 +10,12 @@ export const KEY_CAP_SIZE = 44;
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 60;
 
+/** The colour behind key caps. In a light theme `card` is as light as the caps themselves. */
+export function useKeyBarColor(): string {
+  const { colorScheme, colors } = useTheme();
+  return colorScheme === 'dark' ? colors.card : colors.inset;
+}
+
 interface KeyCapProps {
   /** The accessible name, and the visible text when there is no `icon`. */
   label: string;

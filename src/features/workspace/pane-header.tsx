@@ -27,7 +27,7 @@ export function PaneHeader({ session, tab }: PaneHeaderProps): ReactElement {
   const hasButtons = tab.layout.type === 'split' && tab.activeSessionId === session.id;
 
   return (
-    <View className="h-9 flex-row items-center bg-card">
+    <View className="h-9 flex-row items-center border-b border-border bg-card">
       <Pressable
         role="button"
         onPress={() => activatePane(context, session.id)}

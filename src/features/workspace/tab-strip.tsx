@@ -22,9 +22,6 @@ import { promptNewTab } from './workspace-commands';
 import { TAB_STRIP_HEIGHT } from './workspace-geometry';
 import { showMoreMenu, showSplitMenu } from './workspace-menus';
 
-/** The part of the previous tab that stays in view when the strip scrolls to the active tab. */
-const SCROLL_MARGIN = 24;
-
 /** `onBack` adds a Back button, for a workspace that covers the navigator. */
 export function TabStrip({ onBack }: { onBack?: () => void }): ReactElement {
   const context = useAppContext();
@@ -35,12 +32,14 @@ export function TabStrip({ onBack }: { onBack?: () => void }): ReactElement {
 
   const scrollView = useRef<ScrollView>(null);
   const [tabFrames, setTabFrames] = useState<Record<string, LayoutRectangle>>({});
+  const [viewportWidth, setViewportWidth] = useState(0);
   const activeFrame = activeTab ? tabFrames[activeTab.id] : undefined;
   useEffect(() => {
-    if (activeFrame) {
-      scrollView.current?.scrollTo({ x: Math.max(activeFrame.x - SCROLL_MARGIN, 0) });
+    if (activeFrame && viewportWidth > 0) {
+      const centeredX = activeFrame.x - (viewportWidth - activeFrame.width) / 2;
+      scrollView.current?.scrollTo({ x: Math.max(centeredX, 0) });
     }
-  }, [activeFrame]);
+  }, [activeFrame, viewportWidth]);
 
   return (
     <View className="flex-row items-center px-1" style={{ height: TAB_STRIP_HEIGHT }}>
@@ -48,6 +47,7 @@ export function TabStrip({ onBack }: { onBack?: () => void }): ReactElement {
       <ScrollView
         ref={scrollView}
         horizontal
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         className="flex-1"

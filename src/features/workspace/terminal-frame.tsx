@@ -35,7 +35,7 @@ export function TerminalFrame({ sessionId, tab, isActive }: PaneProps): ReactEle
     >
       {isFramed && session && <PaneHeader session={session} tab={tab} />}
       {/* In a small window the red handle lies over the pane, and the padding keeps text clear. */}
-      <View collapsable={false} className={isSmall ? 'flex-1 pl-1' : 'flex-1 pl-0'}>
+      <View collapsable={false} className={isSmall ? 'flex-1 pl-2' : 'flex-1 pl-0'}>
         <TerminalPane
           sessionId={sessionId}
           isActive={isActive}

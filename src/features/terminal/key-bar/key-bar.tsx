@@ -2,7 +2,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
-import { KEY_CAP_SIZE, KeyCap } from '@/components/key-cap';
+import { KEY_CAP_SIZE, KeyCap, useKeyBarColor } from '@/components/key-cap';
 import { useLayout, type Layout } from '@/components/ui/use-layout';
 import { hideKeyboard, showKeyboard } from '@/sessions/terminal/terminal-commands';
 import { useAppContext } from '@/state/app-context';
@@ -36,6 +36,7 @@ export function getKeyBarHeight(layout: Layout): number {
 export function KeyBar({ sessionId }: { sessionId: string }): ReactElement {
   const context = useAppContext();
   const layout = useLayout();
+  const backgroundColor = useKeyBarColor();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [page, setPage] = useState<KeyPage>('symbols');
   const { insets } = layout;
@@ -64,8 +65,9 @@ export function KeyBar({ sessionId }: { sessionId: string }): ReactElement {
       <View
         role="toolbar"
         aria-label="Key bar"
-        className={isSingleRow ? 'flex-row gap-1 bg-card' : 'gap-1 bg-card'}
+        className={isSingleRow ? 'flex-row gap-1' : 'gap-1'}
         style={{
+          backgroundColor,
           paddingTop: padding,
           paddingBottom: padding + insets.bottom,
           paddingLeft: padding + insets.left,

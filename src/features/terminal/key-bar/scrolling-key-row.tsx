@@ -1,14 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyBarColor } from '@/components/key-cap';
 import { applyOpacity } from '@/theme/color';
-import { useTheme } from '@/theme/theme-context';
 
 const FADE_WIDTH = 16;
 
 /** A row of keys whose right edge fades out, to show that more keys follow. */
 export function ScrollingKeyRow({ children }: { children: ReactNode }): ReactElement {
-  const { card } = useTheme().colors;
+  const barColor = useKeyBarColor();
 
   return (
     <View className="flex-1">
@@ -21,7 +21,7 @@ export function ScrollingKeyRow({ children }: { children: ReactNode }): ReactEle
         {children}
       </ScrollView>
       <LinearGradient
-        colors={[applyOpacity(card, 0), card]}
+        colors={[applyOpacity(barColor, 0), barColor]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={styles.fade}

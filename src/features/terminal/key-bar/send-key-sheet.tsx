@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyBarColor } from '@/components/key-cap';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { ARROW_KEYS, CONTROL_KEYS, KEY_PAGES } from './key-definitions';
@@ -15,9 +16,14 @@ interface SendKeySheetProps {
 
 /** The keys that a hardware keyboard may lack, for use while the key bar is hidden. */
 export function SendKeySheet({ sessionId, onClose }: SendKeySheetProps): ReactElement {
+  const backgroundColor = useKeyBarColor();
+
   return (
     <Sheet title="Send key" subtitle="Each key goes to the active pane." onClose={onClose}>
-      <View className="flex-row flex-wrap justify-center gap-1 rounded-card bg-card p-2.5">
+      <View
+        className="flex-row flex-wrap justify-center gap-1 rounded-card p-2.5"
+        style={{ backgroundColor }}
+      >
         <InputKeys sessionId={sessionId} keys={SHEET_KEYS} keyWidth={KEY_WIDTH} />
       </View>
       <Button title="Done" variant="secondary" onPress={onClose} />

@@ -4,6 +4,7 @@ import { BillingError, type BillingErrorCode } from '@/services/billing';
 import type { AppContext } from './app-context';
 import { applyPurchase, isProAtom, syncEntitlement } from './entitlement';
 import { withStoreTimeout } from './store-timeout';
+import { runWithLockGrace } from './lock/inactivity';
 
 export type CatalogResult =
   { type: 'loaded'; catalog: Catalog } | { type: 'failed'; code: BillingErrorCode };
@@ -28,7 +29,7 @@ export async function loadCatalog({ services }: AppContext): Promise<CatalogResu
 
 export async function restorePurchases(context: AppContext): Promise<StoreOutcome> {
   try {
-    await context.services.billing.restore();
+    await runWithLockGrace(context, () => context.services.billing.restore());
     const { purchases, isDefinitive } = await syncEntitlement(context);
     const inForce = purchases.filter(isInForce);
     if (inForce.length > 0) {
@@ -46,7 +47,9 @@ export async function restorePurchases(context: AppContext): Promise<StoreOutcom
 
 export async function purchasePlan(context: AppContext, plan: Plan): Promise<StoreOutcome> {
   try {
-    const result = await context.services.billing.purchase(PRODUCT_IDS[plan]);
+    const result = await runWithLockGrace(context, () =>
+      context.services.billing.purchase(PRODUCT_IDS[plan]),
+    );
     if (result.type === 'pending') {
       return 'pending';
     }

@@ -2,6 +2,7 @@ import { decodeText } from '@/domain/decode-text';
 import { MAX_KEY_BYTE_COUNT } from '@/domain/private-key-text';
 import type { AppContext } from '@/state/app-context';
 import { inspectKeyText } from '@/state/keys';
+import { runWithLockGrace } from '@/state/lock/inactivity';
 import type { ImportProblem } from './key-problem-text';
 
 export type KeySource = 'file' | 'clipboard';
@@ -28,7 +29,9 @@ export async function readKeySource(
     if (source === 'clipboard') {
       return await checkText(context, { source, text: await clipboard.readText(), fileName: null });
     }
-    const document = await documentPicker.readDocument(MAX_KEY_BYTE_COUNT);
+    const document = await runWithLockGrace(context, () =>
+      documentPicker.readDocument(MAX_KEY_BYTE_COUNT),
+    );
     if (document.status !== 'picked') {
       return { status: document.status };
     }

@@ -7,6 +7,7 @@ import { formatAuthorizedKey, getFingerprint } from '@/domain/public-key';
 import type { SshKey } from '@/domain/ssh-key';
 import { useAppContext } from '@/state/app-context';
 import { deleteKey, forgetKeyPassphrase, getKeyHosts, renameKey } from '@/state/keys';
+import { runWithLockGrace } from '@/state/lock/inactivity';
 
 const MAX_NAMED_HOST_COUNT = 5;
 
@@ -44,7 +45,7 @@ export function useKeyActions(): KeyActions {
       toast.showSuccess('Fingerprint copied');
     }),
     sharePublicKey: createAction('Couldn’t share the public key. Copy it instead.', (key) =>
-      sharing.shareText(formatAuthorizedKey(key)),
+      runWithLockGrace(context, () => sharing.shareText(formatAuthorizedKey(key))),
     ),
     askToRename: createAction('Couldn’t rename the key. Try again.', async (key) => {
       const name = await dialogs.askText({

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Root } from '@/root';
 import { loadState } from '@/state/load-state';
@@ -26,7 +26,7 @@ export async function renderApp({ device = 'phone', prepare }: RenderOptions = {
   await loadState(context, 'dark');
   await prepare?.(context);
 
-  render(<Root services={context.services} />);
-  await screen.findByLabelText('Sections', { includeHiddenElements: true }, { timeout: 30_000 });
+  await renderAsync(<Root services={context.services} />);
+  await screen.findByLabelText('Sections', { includeHiddenElements: true });
   return context.services;
 }

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
 import registerRequireContext from 'babel-plugin-require-context-hook/register';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -6,6 +7,7 @@ import { setUpTests } from 'react-native-reanimated';
 Reflect.deleteProperty(globalThis, 'Buffer');
 registerRequireContext();
 setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

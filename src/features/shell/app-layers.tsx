@@ -1,6 +1,6 @@
 import { ExpoRoot, router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { isLockedAtom } from '@/state/lock/lock-record';
@@ -13,6 +13,9 @@ import { PaywallLayer } from '../paywall/paywall-layer';
 import { workspaceCoverageAtom } from '../workspace/workspace-coverage';
 import { WorkspaceLayer } from '../workspace/workspace-layer';
 import { currentRouteNameAtom } from './app-tabs';
+
+// ExpoRoot rebuilds its route tree on each render.
+const Navigator = memo(ExpoRoot);
 
 interface AppLayersProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
@@ -32,7 +35,7 @@ export function AppLayers({ routes }: AppLayersProps): ReactElement {
           collapsable={false}
           style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}
         >
-          <ExpoRoot context={routes} />
+          <Navigator context={routes} />
         </View>
         <WorkspaceLayer
           isHostsTab={isHostsTab && !isLocked}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSheetStack } from '@/components/ui/sheet-stack';
 import type { WorkspaceShortcut } from '@/domain/terminal-shortcuts';
 import { useSession } from '@/features/connection/use-session';
-import { closeFind, findText, showKeyboard } from '@/sessions/terminal/terminal-commands';
+import { closeFind, findText, restoreFocus } from '@/sessions/terminal/terminal-commands';
 import { NO_OVERLAYS, overlaysAtom, postToPage } from '@/sessions/terminal/terminal-state';
 import { useAppContext } from '@/state/app-context';
 import { FindBar } from './find-bar';
@@ -49,7 +49,7 @@ export function TerminalPane({
   useEffect(() => {
     postToPage(context, sessionId, { type: 'setState', isActive: hasFocus, isOpen });
     if (hasFocus && isOpen && !isFindOpen) {
-      showKeyboard(context, sessionId);
+      restoreFocus(context, sessionId);
     }
   }, [context, sessionId, pageId, hasFocus, isOpen, isFindOpen]);
 

@@ -76,6 +76,7 @@ export function handlePageMessage(
       }
       break;
     case 'keyboardNeeded':
+      terminal.isKeyboardDismissed = false;
       terminal.page?.raiseKeyboard();
       break;
     case 'reply':

@@ -10,7 +10,19 @@ export function showKeyboard(context: AppContext, sessionId: string): void {
 }
 
 export function hideKeyboard(context: AppContext, sessionId: string): void {
-  postToPage(context, sessionId, { type: 'hideKeyboard' });
+  const terminal = getTerminal(context, sessionId);
+  if (terminal) {
+    terminal.isKeyboardDismissed = true;
+    postToPage(context, sessionId, { type: 'hideKeyboard' });
+  }
+}
+
+/** Focuses the terminal, unless that would raise a keyboard that the user hid. */
+export function restoreFocus(context: AppContext, sessionId: string): void {
+  const isDismissed = getTerminal(context, sessionId)?.isKeyboardDismissed;
+  if (!isDismissed || context.services.hardwareKeyboard.isConnected()) {
+    showKeyboard(context, sessionId);
+  }
 }
 
 /** Pastes `text`, or holds it for the user's confirmation if it would run commands at once. */

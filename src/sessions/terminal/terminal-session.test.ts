@@ -6,7 +6,7 @@ import { storeTrustedHost } from '../../../test/support/fake-hosts';
 import { createTestContext } from '../../../test/support/test-context';
 import { attachPage, handlePageMessage, takeCopyRequest } from './page-connection';
 import { setStickyModifier, stickyModifiersAtom } from './sticky-modifiers';
-import { copySelection, pasteText } from './terminal-commands';
+import { copySelection, hideKeyboard, pasteText, restoreFocus } from './terminal-commands';
 import { sendKey, sendText, subscribeToInput } from './terminal-input';
 import { createTerminalSession } from './terminal-session';
 import { getTerminal, overlaysAtom } from './terminal-state';
@@ -65,6 +65,23 @@ describe('a terminal session', () => {
     copySelection(context, sessionId);
     const results = [takeCopyRequest(context, sessionId), takeCopyRequest(context, sessionId)];
     expect(results).toEqual([true, false]);
+  });
+});
+
+describe('restoreFocus', () => {
+  it('does not raise a keyboard that the user hid', async () => {
+    const { context, sessionId, page } = await openSession();
+    hideKeyboard(context, sessionId);
+    restoreFocus(context, sessionId);
+    expect(page.focus).not.toHaveBeenCalled();
+  });
+
+  it('focuses the page after the user raised the keyboard again', async () => {
+    const { context, sessionId, page, receive } = await openSession();
+    hideKeyboard(context, sessionId);
+    receive({ type: 'keyboardNeeded' });
+    restoreFocus(context, sessionId);
+    expect(page.focus).toHaveBeenCalledTimes(1);
   });
 });
 

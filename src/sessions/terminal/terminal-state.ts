@@ -33,6 +33,8 @@ export interface Terminal {
   needsReset: boolean;
   /** The user asked to copy, so the page's next `selectionText` may reach the clipboard. */
   isCopyPending: boolean;
+  /** The user hid the keyboard and has not asked for it since. */
+  isKeyboardDismissed: boolean;
 }
 
 /** What a pane draws over its page. */
@@ -67,6 +69,7 @@ export function createTerminal(): Terminal {
     privateModes: [],
     needsReset: false,
     isCopyPending: false,
+    isKeyboardDismissed: false,
   };
 }
 

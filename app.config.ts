@@ -69,6 +69,7 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks Fairlead.' }],
     'expo-mail-composer',
     './plugins/with-keyboard-attachment',
+    './plugins/with-storage-size',
   ],
   extra: {
     appStoreId: process.env.FAIRLEAD_APP_STORE_ID ?? '',

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import { BrowserClipboard } from './browser-clipboard';
 import { chooseBrowserFile } from './browser-file-chooser';
+import { browserImageScaler } from './browser-image-scaler';
 import { BrowserMap } from './browser-map';
 import { FakeContextMenu } from './context-menu.fake';
 import { FakeDocumentPicker } from './document-picker.fake';
@@ -22,6 +23,7 @@ export function createBrowserServices(scenario: string) {
   return {
     clipboard: new BrowserClipboard(),
     documentPicker: new FakeDocumentPicker(chooseBrowserFile),
+    imageScaler: browserImageScaler,
     keychain: new FakeKeychain(new BrowserMap(`fairlead.${scenario}.keychain`)),
     keyValueStore: new FakeKeyValueStore(new BrowserMap(`fairlead.${scenario}.values`)),
     ContextMenu: FakeContextMenu,

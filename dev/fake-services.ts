@@ -20,6 +20,7 @@ import { FakeAppInfo } from './app-info.fake';
 import { FakeMailComposer } from './mail-composer.fake';
 import { FakeClock } from './clock.fake';
 import { FakeDeviceAuthentication } from './device-authentication.fake';
+import { FakeImageScaler } from './image-scaler.fake';
 
 const EmptyView = (): null => null;
 
@@ -53,6 +54,7 @@ export function createFakeServices() {
     mailComposer: new FakeMailComposer(),
     clock: new FakeClock(),
     deviceAuthentication: new FakeDeviceAuthentication(),
+    imageScaler: new FakeImageScaler(),
     ...views,
   } satisfies Services;
 }

@@ -5,12 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ImageUrisContext } from './components/icons/image-tile';
 import { AppFrame } from './features/shell/app-frame';
 import { AppLayers } from './features/shell/app-layers';
 import { RecoveryScreen } from './features/shell/recovery-screen';
 import { getSystemColorScheme, useStartup } from './features/shell/use-startup';
 import type { Services } from './services/services';
 import { AppReactContext, useAppContext } from './state/app-context';
+import { imageUrisAtom } from './state/custom-images';
 import { settingsAtom } from './state/settings';
 import { getTheme } from './theme/themes';
 
@@ -38,6 +40,7 @@ export function Root({ services }: { services: Services }): ReactElement {
 function App(): ReactElement | null {
   const { status, retry } = useStartup(useAppContext());
   const { uiThemeId } = useAtomValue(settingsAtom);
+  const imageUris = useAtomValue(imageUrisAtom);
 
   if (status === 'loading') {
     return null;
@@ -55,7 +58,9 @@ function App(): ReactElement | null {
   }
   return (
     <AppFrame theme={getTheme(uiThemeId)}>
-      <AppLayers routes={routes} />
+      <ImageUrisContext value={imageUris}>
+        <AppLayers routes={routes} />
+      </ImageUrisContext>
     </AppFrame>
   );
 }

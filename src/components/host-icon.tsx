@@ -1,12 +1,13 @@
 import FolderGlyph from 'lucide-react-native/icons/folder';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Server from 'lucide-react-native/icons/server';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import type { Folder } from '@/domain/folder';
 import type { Host } from '@/domain/host';
 import { applyOpacity } from '@/theme/color';
 import { TILE_COLORS } from '@/theme/tokens';
 import { BUILT_IN_ICONS } from './icons/built-in-icons';
+import { ImageTile, ImageUrisContext } from './icons/image-tile';
 import { LogoTile } from './icons/logo-tile';
 import { LOGOS } from './icons/logos';
 import { IconTile } from './ui/icon-tile';
@@ -24,6 +25,10 @@ interface HostIconProps {
 }
 
 export function HostIcon({ host, size = 38 }: HostIconProps): ReactElement {
+  const imageUri = use(ImageUrisContext).get(host.iconRef ?? '');
+  if (imageUri) {
+    return <ImageTile uri={imageUri} size={size} />;
+  }
   const logo = LOGOS_BY_REF.get(host.iconRef ?? '');
   if (logo) {
     return <LogoTile logo={logo} size={size} />;
@@ -37,8 +42,12 @@ interface FolderIconProps {
   size?: number;
 }
 
-/** Always drawn in the folder's colour. */
+/** Icons and logos take the folder's colour. */
 export function FolderIcon({ folder, size = 22 }: FolderIconProps): ReactElement {
+  const imageUri = use(ImageUrisContext).get(folder.iconRef ?? '');
+  if (imageUri) {
+    return <ImageTile uri={imageUri} size={size} />;
+  }
   const logo = LOGOS_BY_REF.get(folder.iconRef ?? '');
   if (logo) {
     return <LogoTile logo={{ ...logo, color: folder.color }} size={size} />;

@@ -23,6 +23,7 @@ import { deviceAppInfo } from './app-info';
 import { deviceMailComposer } from './mail-composer';
 import { deviceClock } from './clock';
 import { deviceAuthentication } from './device-authentication';
+import { deviceImageScaler } from './image-scaler';
 
 export function createDeviceServices(): Services {
   const engine = loadEngine();
@@ -48,6 +49,7 @@ export function createDeviceServices(): Services {
     mailComposer: deviceMailComposer,
     clock: deviceClock,
     deviceAuthentication,
+    imageScaler: deviceImageScaler,
     ContextMenu: NativeContextMenu,
     TerminalPageView: WebViewTerminalPage,
   };

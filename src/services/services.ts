@@ -22,6 +22,7 @@ import type { AppInfo } from './app-info';
 import type { MailComposer } from './mail-composer';
 import type { Clock } from './clock';
 import type { DeviceAuthentication } from './device-authentication';
+import type { ImageScaler } from './image-scaler';
 
 /** Everything that the app needs from the device. An entry point hands it to `Root`. */
 export interface Services {
@@ -46,6 +47,7 @@ export interface Services {
   mailComposer: MailComposer;
   clock: Clock;
   deviceAuthentication: DeviceAuthentication;
+  imageScaler: ImageScaler;
   ContextMenu: ComponentType<ContextMenuProps>;
   TerminalPageView: ComponentType<TerminalPageViewProps>;
 }

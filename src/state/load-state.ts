@@ -6,6 +6,7 @@ import {
   knownHostCollection,
   rdpCertPinCollection,
 } from './collections';
+import { customImageCollection, deleteUnusedImages } from './custom-images';
 import { lockRecord } from './lock/lock-record';
 import { deleteOrphanedSecrets, isSecretRef } from './secrets';
 import { initializeSettings, settingsRecord } from './settings';
@@ -20,6 +21,7 @@ const COLLECTIONS: readonly Collection[] = [
   keyCollection,
   knownHostCollection,
   rdpCertPinCollection,
+  customImageCollection,
   settingsRecord.collection,
   lockRecord.collection,
 ];
@@ -33,6 +35,8 @@ export async function loadState(context: AppContext, colorScheme: 'dark' | 'ligh
     await deleteOrphanedSecrets(context, COLLECTIONS).catch(() => undefined);
   });
   await initializeSettings(context, colorScheme);
+  // If this fails, the next launch tries again.
+  await deleteUnusedImages(context).catch(() => undefined);
 }
 
 /** Deletes every record and secret, and resets the atoms. */

@@ -61,7 +61,11 @@ export function HostListHandle({
       scheduleOnRN(onCollapsedChange, shouldCollapse);
     });
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: edgeX.get() }] }));
-  const position = { top: centerY - HANDLE_HEIGHT / 2, left: isCollapsed ? 0 : -TOUCH_WIDTH };
+  // The touch area extends over the workspace rather than over the buttons of the host rows,
+  // except at the right edge of a compact window.
+  const isAtWindowEdge = isCompact && !isCollapsed;
+  const expandedLeft = isAtWindowEdge ? -TOUCH_WIDTH : -HANDLE_WIDTH;
+  const position = { top: centerY - HANDLE_HEIGHT / 2, left: isCollapsed ? 0 : expandedLeft };
 
   function handlePress(): void {
     if (!hasDragged.get()) {
@@ -77,7 +81,10 @@ export function HostListHandle({
           role="button"
           aria-label={isCollapsed ? 'Show host list' : 'Hide host list'}
           onPress={handlePress}
-          className={mergeClasses('active:opacity-70', isCollapsed ? 'items-start' : 'items-end')}
+          className={mergeClasses(
+            'active:opacity-70',
+            isAtWindowEdge ? 'items-end' : 'items-start',
+          )}
           style={{ width: TOUCH_WIDTH }}
         >
           <View

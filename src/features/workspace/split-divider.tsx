@@ -6,6 +6,10 @@ import type { Divider } from '@/domain/split-layout';
 import { PANE_GAP } from './workspace-geometry';
 
 const TOUCH_THICKNESS = 44;
+
+/** Moves the touch area of a horizontal divider up, off the header of the pane below it. */
+const HEADER_CLEARANCE = 12;
+
 const ACCESSIBILITY_STEP = 0.1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -21,6 +25,7 @@ export function SplitDivider({ divider, onRatioChange }: SplitDividerProps): Rea
   const startRatio = useSharedValue(ratio);
   const width = isVertical ? TOUCH_THICKNESS : 2 * TOUCH_THICKNESS;
   const height = isVertical ? 2 * TOUCH_THICKNESS : TOUCH_THICKNESS;
+  const upwardShift = isVertical ? 0 : HEADER_CLEARANCE;
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -49,7 +54,8 @@ export function SplitDivider({ divider, onRatioChange }: SplitDividerProps): Rea
         className="absolute items-center justify-center"
         style={{
           left: frame.left + (frame.width - width) / 2,
-          top: frame.top + (frame.height - height) / 2,
+          top: frame.top + (frame.height - height) / 2 - upwardShift,
+          paddingTop: 2 * upwardShift,
           width,
           height,
         }}

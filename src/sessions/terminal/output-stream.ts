@@ -6,7 +6,7 @@ import { ReplayBuffer } from './replay-buffer';
 
 /** With these limits the page always has data to parse, and little is left to draw after Ctrl+C. */
 export const MAX_MESSAGE_BYTES = 64 * 1024;
-export const MAX_MESSAGES_IN_FLIGHT = 4;
+export const MAX_MESSAGES_IN_FLIGHT = 6;
 
 type ParsedCallback = (byteCount: number) => void;
 

@@ -19,7 +19,7 @@ test('Home in Reduce mode with an open session', async ({ page, openApp }) => {
   await page.getByRole('switch', { name: 'Reduce mode' }).click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByRole('button', { name: /^bastion/ }).click();
-  await expect(page.getByRole('button', { name: 'Esc' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Split' })).toBeVisible();
   await page.goBack();
   await expect(page.getByText('Open sessions')).toBeVisible();
   await capture(page, 'home-reduced');

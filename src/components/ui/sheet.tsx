@@ -12,6 +12,7 @@ interface SheetProps {
   subtitle?: string;
   /** Usually an `IconTile` of size 48. */
   leading?: ReactNode;
+  trailing?: ReactNode;
   /** Called by the backdrop, a swipe down and Android's Back. The sheet is open while mounted. */
   onClose: () => void;
   children?: ReactNode;
@@ -23,6 +24,7 @@ export function Sheet({
   titleTone,
   subtitle,
   leading,
+  trailing,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -55,6 +57,7 @@ export function Sheet({
                 </Text>
               )}
             </View>
+            {trailing}
           </View>
           {children}
         </View>

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { HostIcon } from '@/components/host-icon';
+import { ChangeIconButton } from '../../icons/change-icon-button';
 import { FormTextField } from '../form-text-field';
 import type { HostSectionProps } from './use-host-form';
 
-export function LabelCard({ form: { control, setFocus } }: HostSectionProps): ReactElement {
+export function LabelCard({
+  form: { control, setFocus, setValue },
+}: HostSectionProps): ReactElement {
   const [address, protocol, iconRef] = useWatch({
     control,
     name: ['address', 'protocol', 'iconRef'],
@@ -26,6 +29,11 @@ export function LabelCard({ form: { control, setFocus } }: HostSectionProps): Re
           className="py-2 font-semibold text-[17px]"
         />
       </View>
+      <ChangeIconButton
+        iconRef={iconRef}
+        renderIcon={(choice) => <HostIcon host={{ protocol, iconRef: choice }} size={48} />}
+        onSelect={(choice) => setValue('iconRef', choice, { shouldDirty: true })}
+      />
     </View>
   );
 }

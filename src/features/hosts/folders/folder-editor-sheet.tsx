@@ -15,6 +15,7 @@ import { FOLDER_COLORS, folderFormSchema, type FolderDraft } from '@/domain/fold
 import { useAppContext } from '@/state/app-context';
 import { saveFolder } from '@/state/folders';
 import { createId } from '@/state/ids';
+import { ChangeIconButton } from '../../icons/change-icon-button';
 import { confirmDiscard } from '../confirm-discard';
 import { FormTextField } from '../form-text-field';
 import { useFailureToast } from '../use-failure-toast';
@@ -88,6 +89,13 @@ function FolderEditorSheet({ request, onAnswer }: FolderEditorSheetProps): React
         <View className="h-12 w-12 items-center justify-center rounded-button bg-card">
           <FolderIcon folder={{ color, iconRef }} size={26} />
         </View>
+      }
+      trailing={
+        <ChangeIconButton
+          iconRef={iconRef}
+          renderIcon={(choice) => <FolderIcon folder={{ color, iconRef: choice }} size={36} />}
+          onSelect={(choice) => setValue('iconRef', choice, { shouldDirty: true })}
+        />
       }
       onClose={() => void handleClose()}
     >

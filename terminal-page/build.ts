@@ -6,20 +6,25 @@ import { buildSync } from 'esbuild';
 
 const outputDirectory = path.join(__dirname, 'dist');
 
-function bundleFile(fileName: string): string {
-  const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'src', fileName)],
-    bundle: true,
-    minify: true,
-    write: false,
-    // The oldest WebViews of the systems that the app supports.
-    target: ['safari16.4', 'chrome100'],
-    loader: { '.ttf': 'dataurl' },
-  });
-  return outputFiles.map((file) => file.text).join('');
+const { outputFiles } = buildSync({
+  entryPoints: [path.join(__dirname, 'src/main.ts')],
+  outdir: outputDirectory,
+  bundle: true,
+  minify: true,
+  write: false,
+  target: ['safari16.4', 'chrome100'],
+  loader: { '.ttf': 'dataurl' },
+});
+
+function getOutputText(extension: string): string {
+  const outputFile = outputFiles.find((file) => file.path.endsWith(extension));
+  if (!outputFile) {
+    throw new Error(`esbuild produced no ${extension} file`);
+  }
+  return outputFile.text;
 }
 
-const script = bundleFile('main.ts');
+const script = getOutputText('.js');
 const contentSecurityPolicy = [
   "default-src 'none'",
   `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
@@ -37,7 +42,7 @@ const html = `<!doctype html>
 <meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <title>Terminal</title>
-<style>${bundleFile('page.css')}</style>
+<style>${getOutputText('.css')}</style>
 </head>
 <body><script>${script}</script></body>
 </html>`;

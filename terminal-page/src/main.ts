@@ -1,3 +1,4 @@
+import './page.css';
 import { loadFonts } from './appearance';
 import { postToApp, subscribeToApp } from './bridge';
 import { TerminalPage } from './terminal-page';

@@ -41,7 +41,7 @@ export function FindBar({
   useBackHandler(onClose, isActive);
 
   return (
-    <View className="ml-1 mr-2 mt-2 flex-row items-center rounded-button bg-card pl-3">
+    <View className="ml-1 mr-2 mt-2 flex-row items-center rounded-button border border-border bg-card pl-3">
       <Search size={16} color={colors.muted} />
       <Input
         role="searchbox"

@@ -17,7 +17,7 @@ export function subscribeToInput({ store }: AppContext, listener: InputListener)
 }
 
 /** Encodes `input` for the session's modes and sends it, without notifying listeners. */
-export function writeInput(context: AppContext, sessionId: string, input: TerminalInput): void {
+function writeInput(context: AppContext, sessionId: string, input: TerminalInput): void {
   const terminal = getTerminal(context, sessionId);
   terminal?.shell?.writeInput(encodeInput(input, getInputModes(terminal)));
 }

@@ -12,6 +12,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,

@@ -11,7 +11,7 @@ export const RDP_ERROR_CODES = [
   'forwardingFailed',
   /** The server does not offer Network Level Authentication. */
   'nlaUnsupported',
-  /** A repeated handshake met another certificate than `verify` returned. Nothing was sent. */
+  /** `authenticate` met another certificate than `verify` returned. No credential was sent. */
   'certificateChanged',
   /** Wrong username, domain or password. The only error after which `authenticate` may repeat. */
   'credentialRejected',
@@ -22,6 +22,8 @@ export const RDP_ERROR_CODES = [
   'passwordExpired',
   /** The account may not sign in remotely, or not at this time. */
   'accessDenied',
+  /** The server, usually a connection broker, redirected to another that has no pin. */
+  'redirectRefused',
   /** Another connection took over the Windows session. */
   'sessionTakenOver',
   /** The user signed out or disconnected inside the remote desktop. */
@@ -146,13 +148,13 @@ export interface RdpDesktop {
  * Promises reject with `RdpError`. Input before `authenticate` resolves, or after the end, is dropped.
  */
 export interface RdpConnection {
-  /** Opens the socket or tunnel and completes TLS. Sends no username or credential. */
+  /** Fetches the certificate over a socket or tunnel of its own. Sends no username or credential. */
   connect(options: RdpConnectOptions): Promise<void>;
   verify(): Promise<RdpCertificate>;
   /**
    * Signs in with NLA and opens the desktop. Calling it accepts the certificate. It may come any
-   * time after `verify`, and again after `credentialRejected`: the engine then reconnects, and
-   * requires the same certificate.
+   * time after `verify`, and again after `credentialRejected`: each call opens a new socket or
+   * tunnel, and requires the same certificate.
    */
   authenticate(credential: RdpCredential, layout: DesktopLayout): Promise<RdpDesktop>;
 

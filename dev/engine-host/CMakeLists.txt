@@ -41,6 +41,11 @@ if(NOT LIBSSH2_FOUND)
   message(FATAL_ERROR "libssh2 1.11.1 or later is missing. Install the conda-forge package "
                       "\"libssh2\" in /opt/fairlead/libssh2, or set PKG_CONFIG_PATH.")
 endif()
+pkg_check_modules(FREERDP IMPORTED_TARGET freerdp3>=3.10 freerdp-client3 winpr3)
+if(NOT FREERDP_FOUND)
+  message(FATAL_ERROR "FreeRDP 3.10 or later is missing. Install the Debian package "
+                      "\"freerdp3-dev\" from bookworm-backports.")
+endif()
 
 # JSI, and a JSI runtime over Node-API.
 include(node-api-jsi.cmake)
@@ -82,4 +87,5 @@ target_include_directories(engine PRIVATE "${MODULE_DIRECTORY}/cpp" ${module_inc
 target_compile_options(engine PRIVATE -Wall -Wextra -Wno-unknown-pragmas)
 # Without --no-as-needed, other libraries would load the system's older libssl beside this libcrypto.
 target_link_options(engine PRIVATE LINKER:--no-as-needed)
-target_link_libraries(engine PRIVATE jsi nitro PkgConfig::LIBSSH2 Threads::Threads ${CMAKE_DL_LIBS})
+target_link_libraries(engine PRIVATE
+  jsi nitro PkgConfig::LIBSSH2 PkgConfig::FREERDP Threads::Threads ${CMAKE_DL_LIBS})

@@ -3,6 +3,7 @@ import { FakeAppLifecycle } from './app-lifecycle.fake';
 import { FakeBackgroundTime } from './background-time.fake';
 import { FakeClipboard } from './clipboard.fake';
 import { FakeDocumentPicker } from './document-picker.fake';
+import { FakeFileSystem } from './file-system.fake';
 import { FakeHaptics } from './haptics.fake';
 import { FakeHardwareKeyboard } from './hardware-keyboard.fake';
 import { FakeKeepAwake } from './keep-awake.fake';
@@ -32,11 +33,13 @@ export function createFakeServices() {
     ContextMenu: EmptyView,
     TerminalPageView: EmptyView,
   };
+  const fileSystem = new FakeFileSystem();
   return {
     appLifecycle: new FakeAppLifecycle(),
     backgroundTime: new FakeBackgroundTime(),
     clipboard: new FakeClipboard(),
     documentPicker: new FakeDocumentPicker(),
+    fileSystem,
     haptics: new FakeHaptics(),
     hardwareKeyboard: new FakeHardwareKeyboard(),
     keepAwake: new FakeKeepAwake(),
@@ -47,7 +50,7 @@ export function createFakeServices() {
     random: new FakeRandom(),
     screenPrivacy: new FakeScreenPrivacy(),
     sharing: new FakeSharing(),
-    ssh: new FakeSshClient(),
+    ssh: new FakeSshClient(fileSystem.tree),
     installMarker: new FakeInstallMarker(),
     billing: new FakeBilling(),
     appInfo: new FakeAppInfo(),

@@ -1,4 +1,6 @@
 import type { SshAuthMethod, SshClient, SshConnectionOptions } from '@/services/ssh-client';
+import { FakeFileTree } from './file-tree.fake';
+import { addSampleServerFiles } from './sample-files';
 import { FakeSshConnection } from './ssh-connection.fake';
 import { DEFAULT_SERVER_CONFIG, type FakeServerConfig } from './ssh-server.fake';
 
@@ -9,7 +11,7 @@ export interface FakeAuthAttempt {
   method: SshAuthMethod | 'none';
 }
 
-/** A network on which every address is an SSH server with an echo shell. */
+/** A network on which every address is an SSH server with an echo shell and a file tree. */
 export class FakeSshClient implements SshClient {
   /** Every connection created so far, closed ones included. */
   readonly connections: FakeSshConnection[] = [];
@@ -19,6 +21,20 @@ export class FakeSshClient implements SshClient {
   stepDelayMs = 0;
   sharedConfig = DEFAULT_SERVER_CONFIG;
   private readonly configByAddress = new Map<string, Partial<FakeServerConfig>>();
+  private readonly treeByAddress = new Map<string, FakeFileTree>();
+
+  /** `localTree` is the device's end of every transfer. */
+  constructor(readonly localTree = new FakeFileTree('local')) {}
+
+  getFileTree(address: string): FakeFileTree {
+    let tree = this.treeByAddress.get(address);
+    if (!tree) {
+      tree = new FakeFileTree('remote');
+      addSampleServerFiles(tree);
+      this.treeByAddress.set(address, tree);
+    }
+    return tree;
+  }
 
   createConnection(options: SshConnectionOptions): FakeSshConnection {
     const connection = new FakeSshConnection(this, options);

@@ -14,6 +14,8 @@ import {
 } from '@/services/ssh-client';
 import { EchoShell } from './echo-shell';
 import { runShellCommand } from './echo-shell-commands';
+import { addSampleHomeFiles } from './sample-files';
+import { FakeSftpChannel } from './sftp-channel.fake';
 import type { FakeSshClient } from './ssh-client.fake';
 import { getFakeHostKey, REJECTED_PASSWORD, type FakeServerConfig } from './ssh-server.fake';
 
@@ -23,6 +25,8 @@ export class FakeSshConnection implements SshConnection {
   preferredKeyType: string | null = null;
   /** The open shells. */
   readonly shells = new Set<EchoShell>();
+  /** The open SFTP channels. */
+  readonly sftpChannels = new Set<FakeSftpChannel>();
   private hostKey: SshHostKey | null = null;
   private username = '';
   private passedAuthStepCount = 0;
@@ -105,6 +109,33 @@ export class FakeSshConnection implements SshConnection {
     return shell;
   }
 
+  async openSftp(onClosed: () => void): Promise<FakeSftpChannel> {
+    await this.waitForStep();
+    this.assertChannelAvailable();
+    if (!this.getConfig().hasSftp) {
+      throw new SshError('sftpUnavailable');
+    }
+    const remoteTree = this.client.getFileTree(this.address);
+    const homeDirectory = `/home/${this.username}`;
+    if (!remoteTree.hasEntry(homeDirectory)) {
+      addSampleHomeFiles(remoteTree, homeDirectory);
+    }
+    const channel = new FakeSftpChannel({
+      remoteTree,
+      localTree: this.client.localTree,
+      homeDirectory,
+      getConfig: () => this.getConfig(),
+      onEnded: (isDropped) => {
+        this.sftpChannels.delete(channel);
+        if (isDropped) {
+          onClosed();
+        }
+      },
+    });
+    this.sftpChannels.add(channel);
+    return channel;
+  }
+
   async runCommand(command: string, input: string): Promise<CommandResult> {
     await this.waitForStep();
     this.assertChannelAvailable();
@@ -130,6 +161,7 @@ export class FakeSshConnection implements SshConnection {
   private end(code: SshErrorCode): void {
     this.endCode = code;
     this.shells.forEach((shell) => shell.end({ reason: 'error', code }));
+    this.sftpChannels.forEach((channel) => channel.drop());
     this.pendingRejections.forEach((reject) => reject(new SshError(code)));
     for (const connection of this.client.getOpenConnections()) {
       if (connection.jumpConnection === this) {
@@ -186,7 +218,7 @@ export class FakeSshConnection implements SshConnection {
 
   private assertChannelAvailable(): void {
     this.assertAuthenticated();
-    if (this.shells.size >= this.getConfig().maxSessions) {
+    if (this.shells.size + this.sftpChannels.size >= this.getConfig().maxSessions) {
       throw new SshError('channelRefused');
     }
   }

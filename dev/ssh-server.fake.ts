@@ -27,6 +27,9 @@ export interface FakeServerConfig {
   banner: string | null;
   allowsForwarding: boolean;
   maxSessions: number;
+  hasSftp: boolean;
+  hasPosixRename: boolean;
+  transferBytesPerSecond: number;
 }
 
 export const REJECTED_PASSWORD = 'wrong';
@@ -50,6 +53,9 @@ export const DEFAULT_SERVER_CONFIG: FakeServerConfig = {
   banner: null,
   allowsForwarding: true,
   maxSessions: 10,
+  hasSftp: true,
+  hasPosixRename: true,
+  transferBytesPerSecond: 24_000_000,
 };
 
 /** Returns the same key for the same arguments, so that sample trust records can name it. */

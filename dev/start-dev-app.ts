@@ -5,8 +5,10 @@ import type { Services } from '@/services/services';
 import { loadState } from '@/state/load-state';
 import { connectLiveServices } from './bridge/live-services';
 import { createBrowserServices, readBrowserParams } from './browser-entry';
+import { chooseBrowserFile } from './browser-file-chooser';
 import { createFakeServices, type FakeServices } from './fake-services';
 import { seedSampleData } from './sample-data';
+import { addSampleDocuments } from './sample-files';
 
 export interface DevApp {
   /** What the app runs on: `fakes`, with the real engine where the URL names a bridge. */
@@ -27,6 +29,12 @@ export async function startDevApp(): Promise<DevApp> {
   };
   const services = { ...fakes, ...(await connectLiveServices(params)) };
 
+  if (isBrowser) {
+    fakes.fileSystem.chooseFile = chooseBrowserFile;
+  }
+  if (scenario === 'sample') {
+    addSampleDocuments(fakes.fileSystem);
+  }
   if (scenario === 'sample' || params.has('pro')) {
     fakes.billing.grant('annual');
   }

@@ -4,6 +4,7 @@ import type { BackgroundTime } from './background-time';
 import type { Clipboard } from './clipboard';
 import type { ContextMenuProps } from './context-menu';
 import type { DocumentPicker } from './document-picker';
+import type { FileSystem } from './file-system';
 import type { Haptics } from './haptics';
 import type { HardwareKeyboard } from './hardware-keyboard';
 import type { KeepAwake } from './keep-awake';
@@ -30,6 +31,7 @@ export interface Services {
   backgroundTime: BackgroundTime;
   clipboard: Clipboard;
   documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
   haptics: Haptics;
   hardwareKeyboard: HardwareKeyboard;
   keepAwake: KeepAwake;

@@ -1,3 +1,5 @@
+import type { SftpChannel } from './sftp-channel';
+
 export const SSH_ERROR_CODES = [
   'nameNotResolved',
   'refused',
@@ -17,6 +19,8 @@ export const SSH_ERROR_CODES = [
   'forwardingFailed',
   /** The server refused a session channel, a PTY, a shell or a command. */
   'channelRefused',
+  /** The server opened a channel but does not run the SFTP subsystem on it. */
+  'sftpUnavailable',
   /** The private key or its passphrase could not be loaded. */
   'keyUnusable',
   'cancelled',
@@ -92,6 +96,7 @@ export interface ShellChannel {
 }
 
 export interface CommandResult {
+  /** Null after a signal. libssh2 reports 0 when the server sends no status. */
   exitStatus: number | null;
   stdout: string;
   stderr: string;
@@ -131,6 +136,8 @@ export interface SshConnection {
   /** A key may be tried without `listAuthMethods`, which saves a round trip. */
   authenticate(username: string, credential: SshCredential): Promise<SshAuthStatus>;
   openShell(size: TerminalSize, listener: ShellListener): Promise<ShellChannel>;
+  /** `onClosed` reports an end of the channel that `SftpChannel.close` did not cause. */
+  openSftp(onClosed: () => void): Promise<SftpChannel>;
   /** Runs `command` without a PTY, with `input` as its standard input. */
   runCommand(command: string, input: string): Promise<CommandResult>;
   /** Valid at any step and idempotent. Pending promises reject with `cancelled`. */

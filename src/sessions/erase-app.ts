@@ -1,6 +1,7 @@
 import type { AppContext } from '@/state/app-context';
 import { eraseAllData } from '@/state/load-state';
 import { cancelFeaturePrompts } from './feature-prompts';
+import { deleteContents } from './sftp/delete-entry';
 import { closeTab } from './workspace/tabs';
 import { tabsAtom } from './workspace/workspace-state';
 
@@ -10,5 +11,8 @@ export async function eraseApp(context: AppContext): Promise<void> {
     closeTab(context, tab.id);
   }
   cancelFeaturePrompts(context);
+  // The lock goes last, so that a failure leaves no document unprotected.
+  const { fileSystem } = context.services;
+  await deleteContents({ files: fileSystem, side: 'local' }, fileSystem.documentsDirectory);
   await eraseAllData(context);
 }

@@ -1,8 +1,10 @@
 import { formatHostPort, getHostName, type Host } from '@/domain/host';
 import type { ConnectionFailure, FailureCode } from './connection-failure';
+import { RDP_FAILURE_ROWS } from './rdp-failure-rows';
 
 /** The step that the failure screen offers first. */
-export type FailureFix = 'retry' | 'edit' | 'enterPassword' | 'reviewKey' | 'reviewTrust' | 'none';
+export type FailureFix =
+  'retry' | 'edit' | 'enterPassword' | 'reviewKey' | 'reviewCertificate' | 'reviewTrust' | 'none';
 
 export interface FailureText {
   title: string;
@@ -24,8 +26,10 @@ interface Names {
   via: string | null;
 }
 
-interface FailureRow {
+export interface FailureRow {
   stage: keyof typeof TITLE_PREFIXES;
+  /** Replaces the title that `stage` gives. */
+  title?: string;
   hopStatus: string;
   fix: FailureFix;
   getMessage: (names: Names) => string;
@@ -41,6 +45,7 @@ const TITLE_PREFIXES = {
 } as const;
 
 const FAILURE_ROWS: Record<FailureCode, FailureRow> = {
+  ...RDP_FAILURE_ROWS,
   nameNotResolved: {
     stage: 'reach',
     hopStatus: 'Address not found',
@@ -126,6 +131,13 @@ const FAILURE_ROWS: Record<FailureCode, FailureRow> = {
     fix: 'retry',
     getMessage: ({ hop }) =>
       `${hop} accepted your sign-in but refused to start a session. Ask its administrator what this account may do.`,
+  },
+  sftpUnavailable: {
+    stage: 'connect',
+    hopStatus: 'SFTP isn’t available',
+    fix: 'retry',
+    getMessage: ({ hop }) =>
+      `${hop} accepted your sign-in but doesn’t offer SFTP. Ask its administrator to turn it on. A terminal may still work.`,
   },
   cancelled: {
     stage: 'connect',
@@ -256,13 +268,13 @@ export function describeFailure(
   { code, hopIndex }: ConnectionFailure,
   hosts: readonly Host[],
 ): FailureText {
-  const { stage, hopStatus, fix, getMessage, isJumpHostFault } = FAILURE_ROWS[code];
+  const { stage, title, hopStatus, fix, getMessage, isJumpHostFault } = FAILURE_ROWS[code];
   const host = hosts[hopIndex];
   const jumpHost = hosts[hopIndex - 1];
   // Reaching concerns the whole route; verifying and signing in concern one hop.
   const titleHost = stage === 'verify' || stage === 'signIn' ? host : hosts.at(-1);
   return {
-    title: `${TITLE_PREFIXES[stage]} ${titleHost ? getHostName(titleHost) : 'this host'}`,
+    title: title ?? `${TITLE_PREFIXES[stage]} ${titleHost ? getHostName(titleHost) : 'this host'}`,
     message: getMessage({
       hop: host ? getHostName(host) : 'This host',
       endpoint: host ? formatHostPort(host) : '',

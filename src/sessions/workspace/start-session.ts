@@ -1,5 +1,6 @@
 import type { SessionKind } from '@/domain/session';
 import type { AppContext } from '@/state/app-context';
+import { createSftpSession } from '../sftp/sftp-session';
 import { createTerminalSession } from '../terminal/terminal-session';
 
 /** Creates a session, starts connecting it and returns its id. */
@@ -8,6 +9,7 @@ type SessionFactory = (context: AppContext, hostId: string) => string;
 /** The views of each kind are in features/workspace/session-views.ts. */
 const SESSION_FACTORIES: Partial<Record<SessionKind, SessionFactory>> = {
   ssh: createTerminalSession,
+  sftp: createSftpSession,
 };
 
 export function startSession(context: AppContext, kind: SessionKind, hostId: string): string {

@@ -48,6 +48,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-foreground.png',
     },
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -68,7 +69,6 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 28 } }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks Fairlead.' }],
-    'expo-mail-composer',
     './plugins/with-keyboard-attachment',
     './plugins/with-storage-size',
   ],

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
+import { formatCount } from '@/domain/count-text';
 import type { SessionKind } from '@/domain/session';
 import { showTab } from '@/sessions/workspace/tabs';
 import { tabSummariesAtom, type TabSummary } from '@/sessions/workspace/workspace-state';
 import { useAppContext } from '@/state/app-context';
 import { useTheme } from '@/theme/theme-context';
+import { useActiveTransferCount } from '../sftp/transfers/active-transfers';
 import { SessionStatusDot } from '../workspace/session-status-dot';
 import { getSessionView } from '../workspace/session-views';
 
@@ -51,10 +53,12 @@ function SessionRow({ tab }: { tab: TabSummary }): ReactElement {
   const { colors } = useTheme();
   const Icon = getSessionView(tab.kind).icon;
   const paneText = tab.paneCount > 1 ? ` · ${tab.paneCount} panes` : '';
+  const transferCount = useActiveTransferCount(tab.id);
+  const transferText = transferCount > 0 ? ` · ${formatCount(transferCount, 'transfer')}` : '';
   return (
     <Row
       title={tab.title}
-      subtitle={KIND_TITLES[tab.kind] + paneText}
+      subtitle={KIND_TITLES[tab.kind] + paneText + transferText}
       leading={<Icon size={20} color={colors.primary} />}
       trailing={<SessionStatusDot state={tab.state} />}
       onPress={() => showTab(context, tab.id)}

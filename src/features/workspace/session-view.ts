@@ -28,4 +28,6 @@ export interface SessionView {
   /** While the workspace is in front, the pane covers the navigator and the tab strip. */
   isFullScreen: boolean;
   listActions: (context: AppContext, dialogs: Dialogs, sessionId: string) => SessionAction[];
+  /** Asks the user if closing would lose work, and resolves false to keep the tab. */
+  confirmClose?: (context: AppContext, dialogs: Dialogs, sessionId: string) => Promise<boolean>;
 }

@@ -1,5 +1,8 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { SessionKind } from '@/domain/session';
+import { SftpScreen } from '@/features/sftp/sftp-screen';
+import { confirmCancelTransfers } from '@/features/sftp/transfers/active-transfers';
 import type { SessionView } from './session-view';
 import { listTerminalActions } from './terminal-actions';
 import { TerminalFrame } from './terminal-frame';
@@ -13,6 +16,15 @@ const SESSION_VIEWS: Partial<Record<SessionKind, SessionView>> = {
     hasKeyBar: true,
     isFullScreen: false,
     listActions: listTerminalActions,
+  },
+  sftp: {
+    icon: ArrowDownUp,
+    Pane: SftpScreen,
+    isSplittable: false,
+    hasKeyBar: false,
+    isFullScreen: false,
+    listActions: () => [],
+    confirmClose: confirmCancelTransfers,
   },
 };
 

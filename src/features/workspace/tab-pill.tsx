@@ -10,9 +10,9 @@ import { showTab } from '@/sessions/workspace/tabs';
 import type { TabSummary } from '@/sessions/workspace/workspace-state';
 import { useAppContext } from '@/state/app-context';
 import { useTheme } from '@/theme/theme-context';
+import { requestCloseTab } from './request-close-tab';
 import { SESSION_STATUSES, SessionStatusDot } from './session-status-dot';
 import { getSessionView } from './session-views';
-import { requestCloseTab } from './workspace-commands';
 import { showTabMenu } from './workspace-menus';
 
 interface TabPillProps {

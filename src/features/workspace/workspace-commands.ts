@@ -8,13 +8,7 @@ import {
   splitPane,
   togglePaneMaximized,
 } from '@/sessions/workspace/panes';
-import {
-  closeTab,
-  countLivePanes,
-  openHost,
-  renameTab,
-  showAdjacentTab,
-} from '@/sessions/workspace/tabs';
+import { openHost, renameTab, showAdjacentTab } from '@/sessions/workspace/tabs';
 import type { TabSummary } from '@/sessions/workspace/workspace-state';
 import type { AppContext } from '@/state/app-context';
 
@@ -50,26 +44,6 @@ export async function promptRenameTab(
   });
   if (title !== null) {
     renameTab(context, tab.id, title);
-  }
-}
-
-/** Asks first when more than one live session would end. */
-export async function requestCloseTab(
-  context: AppContext,
-  dialogs: Dialogs,
-  tab: TabSummary,
-): Promise<void> {
-  const livePaneCount = countLivePanes(context, tab.id);
-  const isConfirmed =
-    livePaneCount <= 1 ||
-    (await dialogs.confirm({
-      title: `Close ${tab.title}?`,
-      message: `This ends ${livePaneCount} sessions and the programs running in them.`,
-      confirmTitle: `Close ${livePaneCount} sessions`,
-      isDestructive: true,
-    }));
-  if (isConfirmed) {
-    closeTab(context, tab.id);
   }
 }
 

@@ -13,13 +13,9 @@ import { closeSession, connectSession } from '@/sessions/connection/session-life
 import { splitPane } from '@/sessions/workspace/panes';
 import type { Tab, TabSummary } from '@/sessions/workspace/workspace-state';
 import type { AppContext } from '@/state/app-context';
+import { requestCloseTab } from './request-close-tab';
 import { getSessionView } from './session-views';
-import {
-  promptNewTab,
-  promptRenameTab,
-  promptSplitHost,
-  requestCloseTab,
-} from './workspace-commands';
+import { promptNewTab, promptRenameTab, promptSplitHost } from './workspace-commands';
 
 export function showSplitMenu(context: AppContext, dialogs: Dialogs, tab: Tab): void {
   const sessionId = tab.activeSessionId;

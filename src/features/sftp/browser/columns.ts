@@ -1,0 +1,33 @@
+import type { FileSide } from '@/domain/file-entry';
+import type { SortKey } from '@/domain/file-listing';
+
+export const SORT_TITLES: Record<SortKey, string> = {
+  name: 'Name',
+  size: 'Size',
+  modifiedAt: 'Modified',
+};
+
+const ROW_HEIGHT = 48;
+const COLUMN_WIDTHS = { mode: 96, size: 72, modifiedAt: 108 };
+/** The narrowest panes that leave about 200 points for the name. */
+const MIN_PANE_WIDTHS = { details: 440, mode: 560 };
+
+/** A column that is not shown has width 0. */
+export interface Columns extends Record<keyof typeof COLUMN_WIDTHS, number> {
+  /** False moves the size and the date to a second line under the name. */
+  hasDetailColumns: boolean;
+  /** The same for every row, so that a drag finds a row by division. */
+  rowHeight: number;
+}
+
+export function computeColumns(paneWidth: number, fontScale: number, side: FileSide): Columns {
+  const hasDetailColumns = paneWidth >= MIN_PANE_WIDTHS.details * fontScale;
+  const hasModeColumn = side === 'remote' && paneWidth >= MIN_PANE_WIDTHS.mode * fontScale;
+  return {
+    hasDetailColumns,
+    rowHeight: Math.round(ROW_HEIGHT * Math.max(fontScale, 1)),
+    mode: hasModeColumn ? COLUMN_WIDTHS.mode * fontScale : 0,
+    size: hasDetailColumns ? COLUMN_WIDTHS.size * fontScale : 0,
+    modifiedAt: hasDetailColumns ? COLUMN_WIDTHS.modifiedAt * fontScale : 0,
+  };
+}

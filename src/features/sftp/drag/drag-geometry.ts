@@ -1,0 +1,57 @@
+import type { LayoutRectangle } from 'react-native';
+import type { FileSide } from '@/domain/file-entry';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+interface PaneMetrics {
+  /** Relative to the view that holds both panes. */
+  frame: LayoutRectangle;
+  /** Relative to the pane. */
+  listTop: number;
+  /** 0 while the pane is collapsed. */
+  listHeight: number;
+  scrollOffset: number;
+  rowHeight: number;
+}
+
+const UNMEASURED_PANE: PaneMetrics = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  listTop: 0,
+  listHeight: 0,
+  scrollOffset: 0,
+  rowHeight: 1,
+};
+
+/**
+ * Finds panes and rows by position. It is mutable, so that scrolling causes no render. Points are
+ * relative to the view that holds both panes.
+ */
+export class DragGeometry {
+  private readonly panes = { local: UNMEASURED_PANE, remote: UNMEASURED_PANE };
+
+  updatePane(side: FileSide, metrics: Partial<PaneMetrics>): void {
+    this.panes[side] = { ...this.panes[side], ...metrics };
+  }
+
+  /** Converts a point that is relative to the list of `side`. */
+  convertListPoint(side: FileSide, { x, y }: Point): Point {
+    const { frame, listTop } = this.panes[side];
+    return { x: frame.x + x, y: frame.y + listTop + y };
+  }
+
+  isInPane(side: FileSide, { x, y }: Point): boolean {
+    const { frame } = this.panes[side];
+    return x >= frame.x && x < frame.x + frame.width && y >= frame.y && y < frame.y + frame.height;
+  }
+
+  /** Returns -1 outside the list. The index may exceed the number of rows. */
+  getRowIndex(side: FileSide, point: Point): number {
+    const { frame, listTop, listHeight, scrollOffset, rowHeight } = this.panes[side];
+    const listY = point.y - frame.y - listTop;
+    const isInList = this.isInPane(side, point) && listY >= 0 && listY < listHeight;
+    return isInList ? Math.floor((listY + scrollOffset) / rowHeight) : -1;
+  }
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import type { TransferSummary } from '@/domain/transfer';
+import {
+  cancelAllTransfers,
+  clearFinishedTransfers,
+  retryFailedTransfers,
+} from '@/sessions/sftp/transfers';
+import { useAppContext } from '@/state/app-context';
+
+interface QueueActionsProps {
+  sessionId: string;
+  summary: TransferSummary;
+  variant: 'plain' | 'tinted';
+}
+
+/** The buttons that apply to the whole queue. A single transfer has its own Cancel and Retry. */
+export function QueueActions({ sessionId, summary, variant }: QueueActionsProps): ReactElement {
+  const context = useAppContext();
+  const { queued, running, done, failed, cancelled } = summary;
+  const actions = [
+    { title: 'Retry failed', isShown: failed > 1, run: retryFailedTransfers },
+    { title: 'Cancel all', isShown: queued + running > 1, run: cancelAllTransfers },
+    {
+      title: 'Clear finished',
+      isShown: done + failed + cancelled > 0,
+      run: clearFinishedTransfers,
+    },
+  ];
+
+  return (
+    <>
+      {actions
+        .filter(({ isShown }) => isShown)
+        .map(({ title, run }) => (
+          <Button
+            key={title}
+            title={title}
+            variant={variant}
+            size="small"
+            className={variant === 'tinted' ? 'grow' : 'px-2.5'}
+            onPress={() => run(context, sessionId)}
+          />
+        ))}
+    </>
+  );
+}

@@ -10,6 +10,7 @@ import { HostPickerLayer } from '../hosts/host-picker-layer';
 import { NewKeyLayer } from '../keys/new-key-layer';
 import { LockGate } from '../lock/lock-gate';
 import { PaywallLayer } from '../paywall/paywall-layer';
+import { TransferPromptLayer } from '../sftp/transfer-prompt-layer';
 import { workspaceCoverageAtom } from '../workspace/workspace-coverage';
 import { WorkspaceLayer } from '../workspace/workspace-layer';
 import { currentRouteNameAtom } from './app-tabs';
@@ -42,6 +43,7 @@ export function AppLayers({ routes }: AppLayersProps): ReactElement {
           onShowHostsTab={() => router.navigate('/hosts')}
         />
         <ConnectionPromptLayer />
+        <TransferPromptLayer />
         <HostEditorLayer />
         <HostPickerLayer />
         <NewKeyLayer />

@@ -41,10 +41,24 @@ describe('getAnnualSavingPercent', () => {
 
 describe('formatPricePerMonth', () => {
   it.each([
-    [19.99, 'USD', 'en-US', '$1.67'],
-    [22.99, 'EUR', 'de-DE', '1,92\u00a0€'],
-    [3100, 'JPY', 'en-US', '¥258'],
-  ])('formats %d %s in %s', (price, currencyCode, locale, expectedText) => {
-    expect(formatPricePerMonth(createProduct(price, currencyCode), locale)).toBe(expectedText);
+    ['$19.99', 19.99, '$1.67'],
+    ['US$19.99', 19.99, 'US$1.67'],
+    ['$9.99', 9.99, '$0.83'],
+    ['22,99\u00a0€', 22.99, '1,92\u00a0€'],
+    ['¥3,100', 3100, '¥258'],
+    ['₩29,000', 29_000, '₩2,417'],
+    ['1.299,00 kr.', 1299, '108,25 kr.'],
+    ['14\u202f990 Ft', 14_990, '1\u202f249 Ft'],
+    ['KWD 6.500', 6.5, 'KWD 0.542'],
+  ])('keeps the format of %s', (displayPrice, price, expectedText) => {
+    expect(formatPricePerMonth({ ...createProduct(price), displayPrice })).toBe(expectedText);
+  });
+
+  it.each([
+    ['non-ASCII digits', '٧٩٫٩٩ ر.س.', 79.99],
+    ['an abbreviated amount', 'Rp 329ribu', 329_000],
+    ['too few digits', '$20', 20],
+  ])('returns null for %s', (_title, displayPrice, price) => {
+    expect(formatPricePerMonth({ ...createProduct(price), displayPrice })).toBeNull();
   });
 });

@@ -24,6 +24,10 @@ export type Catalog = Partial<Record<Plan, Product>>;
 
 const MONTHS_PER_YEAR = 12;
 const MICROS_PER_UNIT = 1_000_000;
+/** Below two significant digits, rounding would misstate the price per month. */
+const MIN_MONTHLY_UNITS = 10;
+/** From the first digit to the last, with the separators between them. */
+const AMOUNT_PATTERN = /\d(?:.*\d)?/;
 
 export function getPlan(productId: string | null): Plan | null {
   return PLANS.find((plan) => PRODUCT_IDS[plan] === productId) ?? null;
@@ -50,11 +54,29 @@ export function getAnnualSavingPercent({ annual, monthly }: Catalog): number | n
   return percent >= 1 ? percent : null;
 }
 
-/** One twelfth of the price of `annual`. `locale` defaults to the device's. */
-export function formatPricePerMonth(annual: Product, locale?: string): string {
-  return new Intl.NumberFormat(locale, { style: 'currency', currency: annual.currencyCode }).format(
-    annual.priceMicros / MONTHS_PER_YEAR / MICROS_PER_UNIT,
+/**
+ * One twelfth of the annual price, in the format of `displayPrice`. `Intl` would use the device's
+ * locale, which can differ from the storefront's. Null when `displayPrice` does not spell the price
+ * in ASCII digits, or has too few digits for a twelfth to be accurate.
+ */
+export function formatPricePerMonth({ displayPrice, priceMicros }: Product): string | null {
+  const annualAmount = AMOUNT_PATTERN.exec(displayPrice)?.[0] ?? '';
+  const annualUnits = Number(annualAmount.replace(/\D/g, ''));
+  const fractionDigitCount = [0, 1, 2, 3].find(
+    (count) => annualUnits * MICROS_PER_UNIT === priceMicros * 10 ** count,
   );
+  const monthlyUnits = Math.round(annualUnits / MONTHS_PER_YEAR);
+  if (fractionDigitCount === undefined || monthlyUnits < MIN_MONTHLY_UNITS) {
+    return null;
+  }
+  const monthlyDigits = String(monthlyUnits).padStart(fractionDigitCount + 1, '0');
+  return displayPrice.replace(annualAmount, copySeparators(annualAmount, monthlyDigits));
+}
+
+/** Right-aligns `digits` in `template`: ('1.299,00', '10825') gives '108,25'. */
+function copySeparators(template: string, digits: string): string {
+  const separators = template.split(/\d/).slice(-digits.length);
+  return [...digits].map((digit, index) => `${digit}${separators[index]}`).join('');
 }
 
 export function formatFreeHostCount(hostCount: number, hostLimit: number): string {

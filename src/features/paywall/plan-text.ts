@@ -15,8 +15,10 @@ export const STORE_NAMES: Record<StoreId, string> = {
 
 export function getPlanSubtitle(plan: Plan, product: Product): string {
   switch (plan) {
-    case 'annual':
-      return `${formatPricePerMonth(product)} a month, billed yearly`;
+    case 'annual': {
+      const pricePerMonth = formatPricePerMonth(product);
+      return pricePerMonth ? `${pricePerMonth} a month, billed yearly` : 'Billed yearly';
+    }
     case 'monthly':
       return 'Billed monthly';
     case 'lifetime':

@@ -1,4 +1,5 @@
 import { PLANS } from '@/domain/products';
+import { BillingError } from '@/services/billing';
 import type { FakeBillingOptions } from '../../dev/billing.fake';
 import { grantPro } from '../../test/support/grant-pro';
 import { createTestContext } from '../../test/support/test-context';
@@ -104,6 +105,20 @@ describe('restorePurchases', () => {
 
     expect(await restorePurchases(context)).toBe('unreachable');
   });
+
+  it.each([
+    ['available', 'cancelled'],
+    ['unreachable', 'unreachable'],
+  ] as const)(
+    'reports a cancelled sign-in with the store %s as %s',
+    async (availability, expectedOutcome) => {
+      const context = createContext({ availability });
+      context.services.billing.restore = () =>
+        Promise.reject(new BillingError('cancelled', 'sync'));
+
+      expect(await restorePurchases(context)).toBe(expectedOutcome);
+    },
+  );
 
   it('keeps Pro when the store is unreachable', async () => {
     const context = createContext();

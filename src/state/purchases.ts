@@ -3,8 +3,8 @@ import { createCatalog, PRODUCT_IDS, type Catalog, type Plan } from '@/domain/pr
 import { BillingError, type BillingErrorCode } from '@/services/billing';
 import type { AppContext } from './app-context';
 import { applyPurchase, isProAtom, syncEntitlement } from './entitlement';
-import { withStoreTimeout } from './store-timeout';
 import { runWithLockGrace } from './lock/inactivity';
+import { withStoreTimeout } from './store-timeout';
 
 export type CatalogResult =
   { type: 'loaded'; catalog: Catalog } | { type: 'failed'; code: BillingErrorCode };
@@ -27,9 +27,23 @@ export async function loadCatalog({ services }: AppContext): Promise<CatalogResu
   }
 }
 
-export async function restorePurchases(context: AppContext): Promise<StoreOutcome> {
+/** Resolves to false when the store reports that its sign-in sheet was cancelled. */
+async function requestRestore(context: AppContext): Promise<boolean> {
   try {
     await runWithLockGrace(context, () => context.services.billing.restore());
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) === 'cancelled') {
+      return false;
+    }
+    throw error;
+  }
+}
+
+export async function restorePurchases(context: AppContext): Promise<StoreOutcome> {
+  try {
+    // `AppStore.sync` also reports a cancellation when offline. The query tells the two apart.
+    const isSignedIn = await requestRestore(context);
     const { purchases, isDefinitive } = await syncEntitlement(context);
     const inForce = purchases.filter(isInForce);
     if (inForce.length > 0) {
@@ -39,7 +53,10 @@ export async function restorePurchases(context: AppContext): Promise<StoreOutcom
     if (purchases.some(({ status }) => status === 'pending')) {
       return 'pending';
     }
-    return isDefinitive ? 'nothingToRestore' : 'unreachable';
+    if (!isDefinitive) {
+      return 'unreachable';
+    }
+    return isSignedIn ? 'nothingToRestore' : 'cancelled';
   } catch (error) {
     return getErrorCode(error);
   }

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Plan } from '@/domain/products';
 import { useAppContext } from '@/state/app-context';
 import { hasPendingPurchaseAtom, isProAtom } from '@/state/entitlement';
+import { isLockedAtom } from '@/state/lock/lock-record';
 import { purchasePlan, restorePurchases, type StoreOutcome } from '@/state/purchases';
 import { getOutcomeText, type NoticeText } from './outcome-text';
 
@@ -44,7 +45,7 @@ export function useStoreActions(): StoreActions {
     setBusyActions([...runningActions.current]);
     setLastResult({ outcome, isPro: context.store.get(isProAtom) });
     const text = getOutcomeText(outcome, storeId);
-    if (text) {
+    if (text && !context.store.get(isLockedAtom)) {
       AccessibilityInfo.announceForAccessibility(text.title);
     }
   }

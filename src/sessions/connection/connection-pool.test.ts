@@ -1,3 +1,4 @@
+import type { AppContext } from '@/state/app-context';
 import { hostsAtom, knownHostsAtom } from '@/state/collections';
 import { saveHostPassword, setHostPinned } from '@/state/hosts';
 import { removeKnownHost } from '@/state/trust';
@@ -104,6 +105,40 @@ describe('reference counting', () => {
     removeSession(context, web.id);
 
     expect(getOpenHostNames()).toEqual(['bastion', 'db']);
+  });
+});
+
+describe('records edited during a sign-in', () => {
+  async function connectWithEdit(edit: (context: AppContext) => Promise<unknown>) {
+    const fixture = await createFixture();
+    const session = new TestShellSession(fixture.context, 'kiosk');
+    const prompt = await waitForCredentialPrompt(fixture.context);
+    await edit(fixture.context);
+    prompt.answerAndSave('secret');
+    await session.waitForOutcome();
+    return fixture;
+  }
+
+  it('verifies a host again when its trust record was removed', async () => {
+    const { context, trustPrompts } = await connectWithEdit((context) => {
+      const knownHosts = [...context.store.get(knownHostsAtom).values()];
+      const kiosk = knownHosts.find(({ hostPattern }) => hostPattern.startsWith('kiosk'));
+      return removeKnownHost(context, kiosk?.id ?? '');
+    });
+
+    await connectToHost(context, 'kiosk');
+
+    expect(trustPrompts.map(({ route }) => route.host.id)).toEqual(['bastion', 'kiosk', 'kiosk']);
+  });
+
+  it('signs in to a jump host again when its password was changed', async () => {
+    const { context, getOpenHostNames } = await connectWithEdit((context) =>
+      saveHostPassword(context, 'bastion', 'new secret'),
+    );
+
+    await connectToHost(context, 'kiosk');
+
+    expect(getOpenHostNames()).toEqual(['bastion', 'bastion', 'kiosk', 'kiosk']);
   });
 });
 
@@ -226,6 +261,18 @@ describe('withDedicatedConnection', () => {
     ).rejects.toThrow('task');
 
     expect(getOpenHostNames()).toEqual([]);
+  });
+
+  it('uses the password of a key host when requiredMethod is password', async () => {
+    const { context } = await createFixture();
+    const privateKey = createFakePrivateKey();
+    const host = await storeHost(context, { id: 'app', privateKey, password: 'secret' });
+
+    await expect(
+      withDedicatedConnection(context, host, { signal, requiredMethod: 'password' }, () =>
+        Promise.resolve('signed in'),
+      ),
+    ).resolves.toBe('signed in');
   });
 
   it('does not fall back to the saved password when requiredMethod is key', async () => {

@@ -3,7 +3,7 @@ import type { SshAuthMethod, SshConnection } from '@/services/ssh-client';
 import type { AppContext } from '@/state/app-context';
 import { CONNECTION_TIMEOUTS, connectHop } from './connect-hop';
 import { ConnectionError, toConnectionFailure, type ConnectionFailure } from './connection-failure';
-import { getCredentialKey, getRouteKey } from './pool-key';
+import { getCredentialKey, getRouteKey, getTrustKey } from './pool-key';
 import { getJumpRoute, getRouteHosts, type Route } from './route';
 import { INITIAL_HOP_PROGRESS, type HopProgress } from './session';
 
@@ -38,8 +38,9 @@ interface PoolEntry {
   connection: SshConnection;
   /** Null for a dedicated connection. */
   routeKey: string | null;
-  /** Null until the connection is ready. */
-  credentialKey: string | null;
+  isReady: boolean;
+  /** Each returns false while a record that the connection relied on differs from what it was. */
+  reuseConditions: (() => boolean)[];
   hops: HopProgress[];
   /** Its size is the reference count. The next hop's entry is a leaseholder too. */
   leaseholders: Set<Leaseholder>;
@@ -81,7 +82,7 @@ export function leaseConnection(
     const leaseholder: Leaseholder = {
       onChange: () => {
         onProgress?.(entry.hops);
-        if (entry.credentialKey !== null) {
+        if (entry.isReady) {
           isGranted = true;
           const isShared = (): boolean => entry.leaseholders.size > 1;
           resolve({ connection: entry.connection, isShared, release });
@@ -118,11 +119,10 @@ function findEntry(
     return undefined;
   }
   const routeKey = getRouteKey(route);
-  const credentialKey = getCredentialKey(context, route);
   return [...context.store.get(poolEntriesAtom)].find(
     (entry) =>
       entry.routeKey === routeKey &&
-      (entry.credentialKey === null || entry.credentialKey === credentialKey) &&
+      entry.reuseConditions.every((isMet) => isMet()) &&
       !excludedConnections.includes(entry.connection),
   );
 }
@@ -134,7 +134,8 @@ function createEntry(context: AppContext, route: Route, { dedicated }: LeaseOpti
       onClosed: (code) => endEntry(context, entry, { code, hopIndex: route.jumpHosts.length }),
     }),
     routeKey: dedicated ? null : getRouteKey(route),
-    credentialKey: null,
+    isReady: false,
+    reuseConditions: [],
     hops: getRouteHosts(route).map(() => INITIAL_HOP_PROGRESS),
     leaseholders: new Set(),
     abortController: new AbortController(),
@@ -159,6 +160,12 @@ async function openEntry(
     setHops(entry.hops.map((hop, index) => (index === hopIndex ? { ...hop, ...changes } : hop)));
   };
 
+  // Opening a hop writes its own records, so each key is taken once its records have been used.
+  const requireUnchangedKey = (getKey: typeof getCredentialKey, keyRoute: Route): void => {
+    const initialKey = getKey(context, keyRoute);
+    entry.reuseConditions.push(() => getKey(context, keyRoute) === initialKey);
+  };
+
   const jumpRoute = getJumpRoute(route);
   const jumpLease =
     jumpRoute &&
@@ -168,14 +175,23 @@ async function openEntry(
       onProgress: (jumpHops) => setHops([...jumpHops, INITIAL_HOP_PROGRESS]),
       onLost: (failure) => endEntry(context, entry, failure),
     }));
+  if (jumpRoute) {
+    requireUnchangedKey(getCredentialKey, jumpRoute);
+  }
   await connectHop(context, entry.connection, route, {
     jumpConnection: jumpLease?.connection ?? null,
     signal,
     shouldAskPassword: askPasswordHostId === route.host.id,
     requiredMethod: dedicated?.requiredMethod,
-    onProgress: updateLastHop,
+    onProgress: (changes) => {
+      if (changes.step === 'authenticating') {
+        requireUnchangedKey(getTrustKey, route);
+      }
+      updateLastHop(changes);
+    },
   });
-  entry.credentialKey = getCredentialKey(context, route);
+  requireUnchangedKey(getCredentialKey, route);
+  entry.isReady = true;
   updateLastHop({ step: 'ready' });
 }
 

@@ -50,7 +50,8 @@ export async function signIn(
   const username = await credentials.getUsername();
   const accepted: AcceptedCredential[] = [];
   // A key that needs no prompt is sent without the query for methods, which saves a round trip.
-  const startsWithKey = host.authMethod === 'key' && key?.hasPassphrase === false;
+  const startsWithKey =
+    (requiredMethod ?? host.authMethod) === 'key' && key?.hasPassphrase === false;
   let status = startsWithKey ? KEY_ASSUMED_STATUS : await connection.listAuthMethods(username);
   for (;;) {
     credentials.showServerMessage(status.banner ?? '');

@@ -33,6 +33,13 @@ export function resetTerminalModes(terminal: Terminal): void {
   terminal.output.write(utf8ToBytes(RESET_SEQUENCE));
 }
 
+/** The progress view shows the banner too, but only for as long as the sign-in takes. */
+function printBanner(terminal: Terminal, banner: string | null): void {
+  if (banner !== null) {
+    terminal.output.write(utf8ToBytes(`${banner}\n`.replace(/\n/g, '\r\n')));
+  }
+}
+
 /** Opens a shell and connects it to `terminal` until `attempt` ends. */
 export async function openShell(terminal: Terminal, attempt: SessionAttempt): Promise<void> {
   const { signal, host } = attempt;
@@ -42,6 +49,8 @@ export async function openShell(terminal: Terminal, attempt: SessionAttempt): Pr
   // The listener can receive output before the promise of its channel resolves.
   let hasOutput = false;
   let unacknowledgedByteCount = 0;
+  // `openChannel` calls back again when a shared connection refuses the channel.
+  let hasPrintedBanner = false;
 
   function acknowledge(byteCount: number): void {
     unacknowledgedByteCount += byteCount;
@@ -65,6 +74,10 @@ export async function openShell(terminal: Terminal, attempt: SessionAttempt): Pr
   const openedChannel = await attempt.openChannel((connection) => {
     if (terminal.needsReset) {
       resetTerminalModes(terminal);
+    }
+    if (!hasPrintedBanner) {
+      hasPrintedBanner = true;
+      printBanner(terminal, attempt.getBanner());
     }
     requestedSize = terminal.size;
     return connection.openShell(requestedSize, listener);

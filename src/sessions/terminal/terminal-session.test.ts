@@ -54,6 +54,20 @@ describe('a terminal session', () => {
     expect(getSession(context, sessionId)?.closeReason).toMatchObject({ exitStatus: 0 });
   });
 
+  it('prints the sign-in banner as plain text before the output of the shell', async () => {
+    const context = createTestContext();
+    context.services.ssh.configureAllServers({ banner: '\x1b[2JAuthorised\nuse only\n' });
+    const sessionId = createTerminalSession(context, (await storeTrustedHost(context, {})).id);
+    const page = { postMessage: jest.fn(), focus: jest.fn(), raiseKeyboard: jest.fn() };
+    attachPage(context, sessionId, page);
+
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(JSON.parse(page.postMessage.mock.calls[0][0])).toMatchObject({
+      data: btoa('Authorised\r\nuse only\r\n'),
+    });
+  });
+
   it('releases its state when it is removed', async () => {
     const { context, sessionId } = await openSession();
     removeSession(context, sessionId);

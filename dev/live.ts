@@ -65,7 +65,7 @@ async function runLiveEnvironment(group: ServerGroup): Promise<void> {
     throw new Error(`Port ${port} is in use. Choose another with: npm run dev:live -- --port N`);
   }
 
-  const bridge = group.add(await startBridge(origin, createNodeServices()));
+  const bridge = group.add(await startBridge(origin, createNodeServices(group)));
   const stopSignal = Promise.race(
     ['SIGINT', 'SIGTERM', 'SIGHUP'].map((name) => once(process, name)),
   );

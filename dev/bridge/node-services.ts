@@ -1,5 +1,7 @@
 import type { RemoteEngine } from '../../modules/remote-engine/src/remote-engine.nitro';
 import { loadEngine } from '../engine-host/load-engine';
+import type { ServerGroup } from '../servers/server-group';
+import { NodeDocuments } from './node-documents';
 
 /**
  * What the page reaches through the bridge. Class instances stay in Node, and their methods must be
@@ -7,8 +9,12 @@ import { loadEngine } from '../engine-host/load-engine';
  */
 export interface NodeServices {
   engine: RemoteEngine;
+  documents: Pick<NodeDocuments, 'writePickedFile'>;
+  documentsDirectory: string;
 }
 
-export function createNodeServices(): NodeServices {
-  return { engine: loadEngine() };
+/** The documents directory is deleted when `group` stops. */
+export function createNodeServices(group: ServerGroup): NodeServices {
+  const documents = group.add(new NodeDocuments());
+  return { engine: loadEngine(), documents, documentsDirectory: documents.documentsDirectory };
 }

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { createFileSystem } from '../../modules/remote-engine/src/file-system';
 import { createKeyTool } from '../../modules/remote-engine/src/key-tool';
 import { loadEngine } from '../../modules/remote-engine/src/load-engine';
 import { createSshClient } from '../../modules/remote-engine/src/ssh-client';
@@ -7,6 +8,7 @@ import { deviceBackgroundTime } from './background-time';
 import { deviceClipboard } from './clipboard';
 import { NativeContextMenu } from './context-menu';
 import { deviceDocumentPicker } from './document-picker';
+import { createDeviceDocuments } from './documents';
 import { deviceHaptics } from './haptics';
 import { deviceHardwareKeyboard } from './hardware-keyboard';
 import { deviceKeepAwake } from './keep-awake';
@@ -32,6 +34,7 @@ export function createDeviceServices(): Services {
     backgroundTime: deviceBackgroundTime,
     clipboard: deviceClipboard,
     documentPicker: deviceDocumentPicker,
+    fileSystem: createFileSystem(engine, createDeviceDocuments()),
     haptics: deviceHaptics,
     hardwareKeyboard: deviceHardwareKeyboard,
     keepAwake: deviceKeepAwake,

@@ -3,3 +3,8 @@ const FILE_SCHEME = 'file://';
 export function convertPathToUri(path: string): string {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
 }
+
+/** The result has no trailing slash. */
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.slice(FILE_SCHEME.length)).replace(/\/$/, '');
+}

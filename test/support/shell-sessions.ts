@@ -53,7 +53,7 @@ export function storeHost(
   });
 }
 
-function waitForAtom<Value>(
+export function waitForAtom<Value>(
   { store }: AppContext,
   valueAtom: Atom<Value | null>,
   isExpected: (value: Value) => boolean,

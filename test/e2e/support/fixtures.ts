@@ -30,7 +30,7 @@ export const test = base.extend<Fixtures>({
       }
       // The first use compiles the engine, which must not count against the test's timeout.
       const buildStartMs = Date.now();
-      const nodeServices = createNodeServices();
+      const nodeServices = createNodeServices(servers);
       testInfo.setTimeout(testInfo.timeout + Date.now() - buildStartMs);
 
       const bridge = servers.add(await startBridge(new URL(baseURL ?? '').origin, nodeServices));

@@ -24,9 +24,10 @@ test('Lock screen', async ({ page, openApp }) => {
 test('Security settings', async ({ page, openApp }) => {
   await openApp({ path: '/settings' });
   await page.getByRole('button', { name: 'Security' }).click();
+  await capture(page, 'settings-security-off');
   await page.getByRole('switch', { name: 'App lock' }).click();
   await capture(page, 'lock-new-passcode');
   await tapPasscode(page, PASSCODE + PASSCODE);
-  await expect(page.getByText('Lock delay')).toBeVisible();
+  await expect(page.getByText('After 1 minute')).toBeVisible();
   await capture(page, 'settings-security');
 });

@@ -21,6 +21,13 @@ test('Settings list and search', async ({ page }) => {
   await capture(page, 'settings-no-results');
 });
 
+test('Settings: the row of a search result', async ({ page }) => {
+  await page.getByRole('searchbox', { name: 'Search settings' }).fill('reduce');
+  await page.getByRole('button', { name: /^Reduce mode/ }).click();
+  await expect(page.getByTestId('highlight:Reduce mode')).toBeInViewport({ ratio: 1 });
+  await capture(page, 'settings-result');
+});
+
 for (const [name, title] of Object.entries(SECTIONS)) {
   test(`Settings: ${title}`, async ({ page }) => {
     await page.getByRole('button', { name: title, exact: true }).click();

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { mergeClasses } from './class-names';
+import { Highlight } from './highlight';
 import { Text, type TextTone } from './text';
 
 interface RowProps {
@@ -67,6 +68,7 @@ export function Row({
       {trailing}
       {isChecked && <Check size={20} color={colors.primary} />}
       {hasChevron && <ChevronRight size={18} color={colors.muted} />}
+      <Highlight title={title} />
     </>
   );
 

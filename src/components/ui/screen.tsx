@@ -1,10 +1,20 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { mergeClasses } from './class-names';
+import { HighlightContext } from './highlight';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useLayout } from './use-layout';
+import { useScrollIntoView } from './use-scroll-into-view';
 
 interface ScreenProps {
   title: string;
@@ -19,6 +29,8 @@ interface ScreenProps {
    * pads itself with `useLayout().contentBottomPadding`.
    */
   isScrollable?: boolean;
+  /** Outlines the `Row` or `Section` with this title, and scrolls to it. */
+  highlightedTitle?: string;
   children: ReactNode;
   className?: string;
 }
@@ -30,10 +42,11 @@ export function Screen({
   actions,
   onBack,
   isScrollable = true,
+  highlightedTitle,
   children,
   className,
 }: ScreenProps): ReactElement {
-  const { insets, isShort, contentBottomPadding } = useLayout();
+  const { insets, isShort } = useLayout();
   return (
     <View className={mergeClasses('flex-1', className)} style={{ paddingTop: insets.top }}>
       <View
@@ -54,18 +67,47 @@ export function Screen({
         {actions}
       </View>
       {isScrollable ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-        >
-          <View className="gap-5 px-4" style={{ paddingBottom: contentBottomPadding }}>
-            {children}
-          </View>
-        </ScrollView>
+        <ScrollingContent highlightedTitle={highlightedTitle}>{children}</ScrollingContent>
       ) : (
         children
       )}
     </View>
+  );
+}
+
+function ScrollingContent({
+  highlightedTitle,
+  children,
+}: Pick<ScreenProps, 'highlightedTitle' | 'children'>): ReactElement {
+  const { contentBottomPadding } = useLayout();
+  const { scrollViewRef, contentRef, scrollIntoView } = useScrollIntoView();
+  const outlineRef = useRef<View>(null);
+  const highlight = useMemo(() => ({ title: highlightedTitle, outlineRef }), [highlightedTitle]);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  const showHighlight = useEffectEvent(() =>
+    scrollIntoView(outlineRef.current, viewportHeight - contentBottomPadding),
+  );
+  useEffect(() => showHighlight(), [highlightedTitle, viewportHeight, contentHeight]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        className="gap-5 px-4"
+        style={{ paddingBottom: contentBottomPadding }}
+      >
+        <HighlightContext value={highlight}>{children}</HighlightContext>
+      </View>
+    </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { mergeClasses } from './class-names';
+import { Highlight } from './highlight';
 import { Text } from './text';
 
 interface SectionProps {
@@ -25,6 +26,7 @@ export function Section({ title, footer, children, className }: SectionProps): R
           {footer}
         </Text>
       )}
+      <Highlight title={title} className="-inset-x-2 -bottom-2 top-5 bg-transparent" />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 
 const COMPACT_MAX_WIDTH = 700;
 const SHORT_MAX_HEIGHT = 500;
-export const RAIL_WIDTH = 76;
+const RAIL_WIDTH = 76;
 export const HOST_LIST_WIDTH = 310;
 export const TAB_BAR_HEIGHT = 64;
 

@@ -81,26 +81,31 @@ export function SecuritySettings(): ReactElement {
           />
         </Card>
       </Section>
-      {lock && (
-        <Card>
-          <Row
-            hasChevron
-            title="Lock delay"
-            value={DELAY_TITLES[lock.lockAfterSeconds]}
-            onPress={() => setIsPickerOpen(true)}
-          />
-          <SwitchRow
-            title="Require passcode"
-            subtitle="Never unlock with a face or fingerprint"
-            value={lock.requirePasscode}
-            onValueChange={(requirePasscode) =>
-              reportFailure(updateLockOptions(context, { requirePasscode }))
-            }
-          />
-          <Row hasChevron title="Change passcode" onPress={() => reportFailure(changePasscode())} />
-          <Row title="Lock now" tone="primary" onPress={() => lockApp(context)} />
-        </Card>
-      )}
+      <Card>
+        <Row
+          hasChevron
+          title="Lock delay"
+          value={lock ? DELAY_TITLES[lock.lockAfterSeconds] : undefined}
+          disabled={!lock}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <SwitchRow
+          title="Require passcode"
+          subtitle="Never unlock with a face or fingerprint"
+          value={lock?.requirePasscode ?? false}
+          disabled={!lock}
+          onValueChange={(requirePasscode) =>
+            reportFailure(updateLockOptions(context, { requirePasscode }))
+          }
+        />
+        <Row
+          hasChevron
+          title="Change passcode"
+          disabled={!lock}
+          onPress={() => reportFailure(changePasscode())}
+        />
+        <Row title="Lock now" tone="primary" disabled={!lock} onPress={() => lockApp(context)} />
+      </Card>
       <Section title="Your data">
         <Card>
           <Row

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useDialogs } from '@/components/ui/dialogs';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Highlight } from '@/components/ui/highlight';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useToast } from '@/components/ui/toast';
@@ -45,7 +46,7 @@ export function ReportSettings(): ReactElement {
 
   return (
     <>
-      <Card>
+      <Card hasDividers={false}>
         <EmptyState
           icon={Mail}
           title="Tell us what went wrong"
@@ -57,6 +58,7 @@ export function ReportSettings(): ReactElement {
             <Button title="Write an email" onPress={() => void writeReport(supportEmail)} />
           )}
         </EmptyState>
+        <Highlight title="Write an email" />
       </Card>
       <Section title="What’s included" footer="No logs, hosts or keys are attached.">
         <Card>

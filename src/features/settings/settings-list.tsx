@@ -15,7 +15,7 @@ const TILE_SIZE = 32;
 interface SettingsListProps {
   query: string;
   selectedSection: SettingsSection | null;
-  onSelect: (section: SettingsSection) => void;
+  onSelect: (section: SettingsSection, rowTitle?: string) => void;
 }
 
 /** The sections, or the rows that match `query`. */
@@ -25,10 +25,10 @@ export function SettingsList({
   onSelect,
 }: SettingsListProps): ReactElement {
   const isPro = useAtomValue(isProAtom);
-  const getRowProps = (section: SettingsSection) => ({
+  const getRowProps = (section: SettingsSection, rowTitle?: string) => ({
     hasChevron: true,
     leading: <IconTile icon={section.icon} color={section.color} size={TILE_SIZE} />,
-    onPress: () => onSelect(section),
+    onPress: () => onSelect(section, rowTitle),
   });
 
   if (query === '') {
@@ -60,7 +60,12 @@ export function SettingsList({
   return (
     <Card>
       {results.map(({ section, rowTitle }) => (
-        <Row key={rowTitle} title={rowTitle} subtitle={section.title} {...getRowProps(section)} />
+        <Row
+          key={rowTitle}
+          title={rowTitle}
+          subtitle={section.title}
+          {...getRowProps(section, rowTitle)}
+        />
       ))}
     </Card>
   );

@@ -12,13 +12,16 @@ export function SettingsScreen(): ReactElement {
   const { isCompact, insets } = useLayout();
   const [query, setQuery] = useState('');
   const [openSection, setOpenSection] = useState<SettingsSection | null>(null);
+  const [highlightedTitle, setHighlightedTitle] = useState<string>();
   const section = openSection ?? (isCompact ? null : APPEARANCE_SECTION);
   const closeSection = (): void => setOpenSection(null);
+  const clearHighlight = (): void => setHighlightedTitle(undefined);
   useBackHandler(closeSection, useIsFocused() && isCompact && openSection !== null);
 
-  function showSection(selectedSection: SettingsSection): void {
+  function showSection(selectedSection: SettingsSection, rowTitle?: string): void {
     Keyboard.dismiss();
     setOpenSection(selectedSection);
+    setHighlightedTitle(rowTitle);
   }
 
   const list = (
@@ -30,15 +33,22 @@ export function SettingsScreen(): ReactElement {
     </Screen>
   );
   const detail = section && (
-    <Screen
+    <View
       key={section.title}
-      title={section.title}
-      titleVariant="title"
-      onBack={isCompact ? closeSection : undefined}
-      className={isCompact ? '' : 'px-3'}
+      onTouchStart={clearHighlight}
+      onPointerDown={clearHighlight}
+      className="flex-1"
     >
-      <section.Content />
-    </Screen>
+      <Screen
+        title={section.title}
+        titleVariant="title"
+        highlightedTitle={highlightedTitle}
+        onBack={isCompact ? closeSection : undefined}
+        className={isCompact ? '' : 'px-3'}
+      >
+        <section.Content />
+      </Screen>
+    </View>
   );
 
   if (isCompact) {

@@ -22,7 +22,7 @@ export interface SettingsSection {
   icon: IconComponent;
   color: string;
   Content: ComponentType;
-  /** The title of each row, and other words that a search finds it by. */
+  /** The title of each `Row`, `Section` or `Highlight`, and other words that a search finds it by. */
   rowKeywords: Record<string, string>;
 }
 
@@ -47,7 +47,8 @@ export const LICENCE_SECTION: SettingsSection = {
     Plan: 'license pro free upgrade buy lifetime renewal',
     'Manage subscription': 'license cancel billing',
     Restore: 'license purchases',
-    'Terms and Privacy': 'policy legal',
+    'Terms of Use': 'legal',
+    'Privacy Policy': 'legal',
   },
 };
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Highlight } from '@/components/ui/highlight';
 import { Logo } from '@/components/ui/logo';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -28,8 +30,9 @@ export function UpdatesSettings(): ReactElement {
   return (
     <>
       <Section footer="Updates come from the store. Fairlead doesn’t go online to look for them.">
-        <Card>
+        <Card hasDividers={false}>
           <Row leading={<Logo size={44} />} title="Fairlead" subtitle={`Version ${version}`} />
+          <Highlight title="Version" />
         </Card>
       </Section>
       <Section title="What’s new">
@@ -40,7 +43,10 @@ export function UpdatesSettings(): ReactElement {
         </Card>
       </Section>
       {storeUrl !== null && (
-        <Button title="Check for updates" onPress={() => openStorePage(storeUrl)} />
+        <View>
+          <Button title="Check for updates" onPress={() => openStorePage(storeUrl)} />
+          <Highlight title="Check for updates" className="-inset-1.5 rounded-[20px]" />
+        </View>
       )}
     </>
   );

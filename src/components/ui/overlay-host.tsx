@@ -19,8 +19,8 @@ export function OverlayHost({
   const portalHostName = useId();
   const [sheetIds, setSheetIds] = useState<string[]>([]);
   const stack = useMemo(
-    () => ({ portalHostName, sheetIds, setSheetIds }),
-    [portalHostName, sheetIds],
+    () => ({ portalHostName, isHidden: areOverlaysHidden, sheetIds, setSheetIds }),
+    [portalHostName, areOverlaysHidden, sheetIds],
   );
 
   return (

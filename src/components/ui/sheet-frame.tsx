@@ -1,5 +1,5 @@
 import { Portal } from '@rn-primitives/portal';
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
@@ -31,7 +31,17 @@ interface SheetFrameProps {
  * The backdrop and the empty panel of a sheet, for content that draws its own header. Context
  * providers that `children` need must be inside the frame.
  */
-export function SheetFrame(props: SheetFrameProps): ReactElement {
+export function SheetFrame(props: SheetFrameProps): ReactElement | null {
+  const { isHidden } = useSheetStack();
+  // A sheet that opened behind the lock would take the focus and Android's Back from it.
+  const [isDeferred, setIsDeferred] = useState(isHidden);
+  if (isDeferred && !isHidden) {
+    setIsDeferred(false);
+  }
+  return isDeferred ? null : <SheetPortal {...props} />;
+}
+
+function SheetPortal(props: SheetFrameProps): ReactElement {
   const portalName = useId();
   const { portalHostName } = useSheetStack();
   // The keyboard belongs to a field that this sheet now covers.

@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useId, type Dispatch, type SetStateActio
 
 export interface SheetStack {
   portalHostName: string;
+  isHidden: boolean;
   /** The open sheets, the topmost last. */
   sheetIds: string[];
   setSheetIds: Dispatch<SetStateAction<string[]>>;

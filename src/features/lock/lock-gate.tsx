@@ -4,10 +4,17 @@ import { Keyboard, View } from 'react-native';
 import { InputActivityContext } from '@/components/ui/input-activity';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { subscribeToInput } from '@/sessions/terminal/terminal-input';
-import { useAppContext } from '@/state/app-context';
+import { useAppContext, type AppContext } from '@/state/app-context';
 import { reportActivity, watchInactivity } from '@/state/lock/inactivity';
 import { isLockedAtom, isLockEnabledAtom } from '@/state/lock/lock-record';
 import { LockScreen } from './lock-screen';
+
+function dismissSystemViews({ store, services }: AppContext): void {
+  Keyboard.dismiss();
+  if (store.get(isLockedAtom)) {
+    services.screenPrivacy.dismissSystemViews();
+  }
+}
 
 /** Times the user's inactivity in `children`, and covers them while the app is locked. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
@@ -23,8 +30,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     return isEnabled ? watchInactivity(context) : undefined;
   }, [context, isEnabled]);
   useEffect(() => subscribeToInput(context, handleActivity), [context, handleActivity]);
-  // Before the Lock screen mounts, so that its own input keeps the focus.
-  useEffect(() => context.store.sub(isLockedAtom, () => Keyboard.dismiss()), [context]);
+  // Before the Lock screen mounts, because a dismissal also takes the focus from its input.
+  useEffect(() => context.store.sub(isLockedAtom, () => dismissSystemViews(context)), [context]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BackHandler, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useDialogs } from '@/components/ui/dialogs';
@@ -13,13 +13,12 @@ import { useBiometricUnlock } from './use-biometric-unlock';
 
 export function LockScreen({ onErased }: { onErased: () => void }): ReactElement {
   const context = useAppContext();
-  const { deviceAuthentication, screenPrivacy } = context.services;
+  const { deviceAuthentication } = context.services;
   const dialogs = useDialogs();
   const toast = useToast();
   const { insets } = useLayout();
   const biometricAction = useBiometricUnlock();
 
-  useEffect(() => screenPrivacy.dismissSystemViews(), [screenPrivacy]);
   useBackHandler(() => BackHandler.exitApp());
 
   async function confirmAndErase(): Promise<void> {

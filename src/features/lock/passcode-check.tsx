@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { getRetryDelayMs } from '@/domain/lock';
 import { useAppContext } from '@/state/app-context';
 import { lockAtom } from '@/state/lock/lock-record';
@@ -35,22 +36,28 @@ export function PasscodeCheck({ onVerified, ...props }: PasscodeCheckProps): Rea
   const delaySeconds = useRetryDelaySeconds();
   const [attemptError, setAttemptError] = useState<string | null>(null);
 
+  function reportError(message: string): void {
+    setAttemptError(message);
+    // VoiceOver has no live regions, and TalkBack does not repeat an unchanged one.
+    AccessibilityInfo.announceForAccessibility(message);
+    context.services.haptics.playEffect('error');
+  }
+
   async function checkPasscode(passcode: string): Promise<void> {
     try {
       if (await verifyPasscode(context, passcode)) {
         onVerified();
-        return;
+      } else {
+        reportError('Wrong passcode. Try again.');
       }
-      setAttemptError('Wrong passcode. Try again.');
     } catch {
-      setAttemptError('Couldn’t check the passcode. Free some space or restart this device.');
+      reportError('Couldn’t check the passcode. Free some space or restart this device.');
     }
-    context.services.haptics.playEffect('error');
   }
 
   function getError(): string | null {
     if (isUnreadable) {
-      return 'The stored passcode is damaged and can’t be checked.';
+      return 'Couldn’t read the stored passcode. Restart this device, then open Fairlead again.';
     }
     return delaySeconds > 0 ? `Too many tries. Try again in ${delaySeconds} s.` : attemptError;
   }

@@ -94,6 +94,7 @@ export function PasscodeEntry({
               secureTextEntry
               aria-label="Passcode"
               inputMode="none"
+              submitBehavior="submit"
               showSoftInputOnFocus={false}
               value={digits}
               onChangeText={changeDigits}

@@ -10,7 +10,10 @@ import {
   imageUrisAtom,
   MAX_IMAGE_BYTE_COUNT,
   pickCustomImage,
+  retainImages,
 } from './custom-images';
+import { deleteFolder } from './folders';
+import { deleteHost } from './hosts';
 
 function pickFile(context, bytes = PNG_SIGNATURE) {
   context.services.documentPicker.nextFile = { name: 'rack.png', bytes };
@@ -60,5 +63,41 @@ describe('deleteUnusedImages', () => {
     await storeTestRecords(context, createRecords(iconRef));
     await deleteUnusedImages(context);
     expect(listIconRefs(context)).toEqual([iconRef]);
+  });
+});
+
+describe('deleting the last record that uses an image', () => {
+  it('deletes the image of a host', async () => {
+    const context = createTestContext();
+    const { iconRef } = await pickFile(context);
+    await storeTestRecords(context, { hosts: [createTestHost({ id: 'web', iconRef })] });
+    await deleteHost(context, 'web');
+    expect(listIconRefs(context)).toEqual([]);
+  });
+
+  it('deletes the image of a folder', async () => {
+    const context = createTestContext();
+    const { iconRef } = await pickFile(context);
+    await storeTestRecords(context, { folders: [createTestFolder({ id: 'site', iconRef })] });
+    await deleteFolder(context, 'site', 'moveContents');
+    expect(listIconRefs(context)).toEqual([]);
+  });
+});
+
+describe('retainImages', () => {
+  it('keeps the image of an open draft when a nested editor closes', async () => {
+    const context = createTestContext();
+    retainImages(context);
+    const { iconRef } = await pickFile(context);
+    await retainImages(context)();
+    expect(listIconRefs(context)).toEqual([iconRef]);
+  });
+
+  it('deletes the image of a discarded draft on the last release', async () => {
+    const context = createTestContext();
+    const releaseImages = retainImages(context);
+    await pickFile(context);
+    await releaseImages();
+    expect(listIconRefs(context)).toEqual([]);
   });
 });

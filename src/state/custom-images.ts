@@ -18,6 +18,8 @@ export const imageUrisAtom = atom((get): ReadonlyMap<string, string> => {
   return new Map(images.map((image) => [getImageIconRef(image.id), image.dataUri]));
 });
 
+const retainCountAtom = atom(0);
+
 export type PickImageResult =
   | { status: 'stored'; iconRef: string }
   | { status: 'cancelled' | 'tooLarge' | 'unreadable' | 'notStored' };
@@ -42,19 +44,29 @@ export async function pickCustomImage(context: AppContext): Promise<PickImageRes
   );
 }
 
-/** Call it at launch, when no editor holds a draft that refers to an image. */
+/** Keeps every image while an editor's draft can refer to one. Returns the release function. */
+export function retainImages(context: AppContext): () => Promise<void> {
+  context.store.set(retainCountAtom, (count) => count + 1);
+  return () => {
+    context.store.set(retainCountAtom, (count) => count - 1);
+    return deleteUnusedImages(context);
+  };
+}
+
+/** Never rejects: after a failed write, the next call deletes the images. */
 export function deleteUnusedImages(context: AppContext): Promise<void> {
   return runTransaction(context, ({ get, removeRecord }) => {
+    const images = get(customImageCollection.recordsAtom);
     // An unreadable host or folder may refer to any image.
-    if (get(unreadableRecordsAtom).length > 0) {
+    if (images.size === 0 || get(retainCountAtom) > 0 || get(unreadableRecordsAtom).length > 0) {
       return;
     }
     const records = [...get(hostsAtom).values(), ...get(foldersAtom).values()];
     const usedIconRefs = new Set(records.map((record) => record.iconRef));
-    for (const imageId of get(customImageCollection.recordsAtom).keys()) {
+    for (const imageId of images.keys()) {
       if (!usedIconRefs.has(getImageIconRef(imageId))) {
         removeRecord(customImageCollection, imageId);
       }
     }
-  });
+  }).catch(() => undefined);
 }

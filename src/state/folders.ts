@@ -8,6 +8,7 @@ import {
 } from '@/domain/folder-hierarchy';
 import type { AppContext } from './app-context';
 import { folderCollection, foldersAtom, hostCollection, hostsAtom } from './collections';
+import { deleteUnusedImages } from './custom-images';
 import { runTransaction, type Transaction } from './storage/transaction';
 
 /** `cycle` means that the new parent is the folder itself or one of its descendants. */
@@ -43,12 +44,12 @@ export function toggleFolder(context: AppContext, folderId: string): Promise<voi
   });
 }
 
-export function deleteFolder(
+export async function deleteFolder(
   context: AppContext,
   folderId: string,
   deletion: FolderDeletion,
 ): Promise<void> {
-  return runTransaction(context, ({ get, putRecord, removeRecord }) => {
+  await runTransaction(context, ({ get, putRecord, removeRecord }) => {
     const folders = get(foldersAtom);
     const { subfolders, hosts } = listFolderContents(folderId, folders, get(hostsAtom));
     if (deletion === 'deleteContents') {
@@ -67,6 +68,7 @@ export function deleteFolder(
     }
     removeRecord(folderCollection, folderId);
   });
+  await deleteUnusedImages(context);
 }
 
 /**

@@ -4,6 +4,7 @@ import { findRouteError, type RouteError } from '@/domain/jump-chain';
 import { getCopyName } from '@/domain/names';
 import type { AppContext } from './app-context';
 import { hostCollection, hostsAtom, keysAtom } from './collections';
+import { deleteUnusedImages } from './custom-images';
 import { stageDestination } from './folders';
 import { canAddHosts } from './host-limit';
 import { createId } from './ids';
@@ -70,8 +71,9 @@ export function duplicateHost(context: AppContext, hostId: string): Promise<AddH
 }
 
 /** Dependents keep their `jumpHostId`, so that they refuse to connect instead of going direct. */
-export function deleteHost(context: AppContext, hostId: string): Promise<void> {
-  return runTransaction(context, ({ removeRecord }) => removeRecord(hostCollection, hostId));
+export async function deleteHost(context: AppContext, hostId: string): Promise<void> {
+  await runTransaction(context, ({ removeRecord }) => removeRecord(hostCollection, hostId));
+  await deleteUnusedImages(context);
 }
 
 export function moveHost(

@@ -8,7 +8,7 @@ import {
 import { hostCollection, hostsAtom, keysAtom } from './collections';
 import { deleteHost, saveHost } from './hosts';
 import { generateKey, readPrivateKey } from './keys';
-import { eraseAllData, loadState } from './load-state';
+import { deleteOrphans, eraseAllData, loadState } from './load-state';
 import { readSecret } from './secrets';
 import { settingsAtom, updateSettings } from './settings';
 import { runTransaction } from './storage/transaction';
@@ -19,6 +19,7 @@ let context: ReturnType<typeof createTestContext<object>>;
 async function restartApp(colorScheme: 'dark' | 'light' = 'dark'): Promise<void> {
   context = createTestContext(context.services);
   await loadState(context, colorScheme);
+  await deleteOrphans(context);
 }
 
 const getStoredValues = () => context.services.keyValueStore.values;
@@ -58,7 +59,9 @@ describe('loadState', () => {
 
     await expect(restartApp()).rejects.toThrow('isFailing');
   });
+});
 
+describe('deleteOrphans', () => {
   it('deletes a secret that an interrupted deletion left', async () => {
     await saveHost(context, createTestDraft({ password: 'hunter2' }));
     jest.spyOn(context.services.keychain, 'removeItem').mockRejectedValueOnce(new Error('busy'));

@@ -31,12 +31,17 @@ export async function loadState(context: AppContext, colorScheme: 'dark' | 'ligh
   await enqueueWrite(context, async () => {
     await erasePreviousInstallation(context);
     await loadCollections(context, COLLECTIONS);
-    // If this fails, the next launch tries again.
-    await deleteOrphanedSecrets(context, COLLECTIONS).catch(() => undefined);
   });
   await initializeSettings(context, colorScheme);
+}
+
+/** Deletes the secrets and images that no record refers to. No screen needs to wait for it. */
+export async function deleteOrphans(context: AppContext): Promise<void> {
   // If this fails, the next launch tries again.
-  await deleteUnusedImages(context).catch(() => undefined);
+  await enqueueWrite(context, () => deleteOrphanedSecrets(context, COLLECTIONS)).catch(
+    () => undefined,
+  );
+  await deleteUnusedImages(context);
 }
 
 /** Deletes every record and secret, and resets the atoms. */

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Appearance } from 'react-native';
 import type { AppContext } from '@/state/app-context';
 import { loadEntitlement, watchEntitlement } from '@/state/entitlement';
-import { loadState } from '@/state/load-state';
+import { deleteOrphans, loadState } from '@/state/load-state';
 import { FONT_ASSETS } from '@/theme/fonts';
 
 type StartupStatus = 'loading' | 'ready' | 'failed';
@@ -38,7 +38,13 @@ export function useStartup(context: AppContext): { status: StartupStatus; retry:
     }
   }, [status]);
 
-  useEffect(() => (status === 'ready' ? watchEntitlement(context) : undefined), [context, status]);
+  useEffect(() => {
+    if (status !== 'ready') {
+      return undefined;
+    }
+    void deleteOrphans(context);
+    return watchEntitlement(context);
+  }, [context, status]);
 
   return { status, retry: () => setDataStatus('loading') };
 }

@@ -8,10 +8,11 @@ export async function loadCollections(
   context: AppContext,
   collections: readonly Collection[],
 ): Promise<void> {
-  const keysByStore = {
-    keyValueStore: await getStore(context, 'keyValueStore').listKeys(),
-    keychain: await getStore(context, 'keychain').listKeys(),
-  };
+  const [keyValueStoreKeys, keychainKeys] = await Promise.all([
+    getStore(context, 'keyValueStore').listKeys(),
+    getStore(context, 'keychain').listKeys(),
+  ]);
+  const keysByStore = { keyValueStore: keyValueStoreKeys, keychain: keychainKeys };
   const results = await Promise.all(
     collections.map((collection) =>
       readCollection(context, collection, keysByStore[collection.storeName]),

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { SCREEN_SIZES } from '../screenshots/support/screen-variants';
 import { createTestFolder, createTestHost, storeTestRecords } from '../support/test-records';
 import { expect, test } from './support/fixtures';
 import {
@@ -8,6 +9,7 @@ import {
   fillNewHost,
   getTreeItem,
 } from './support/hosts';
+import { getBox } from './support/workspace';
 
 const LONG_PRESS_MS = 900;
 
@@ -145,4 +147,32 @@ test('a tree of 2,000 hosts mounts only the rows near the viewport', async ({ pa
 
   await expect(getTreeItem(page, 'node2')).toBeVisible();
   expect(await page.getByRole('group').count()).toBeLessThan(60);
+});
+
+test.describe('on a phone', () => {
+  test.use({ viewport: SCREEN_SIZES.phone });
+
+  test('the red handle’s touch target is clear of the More buttons', async ({ page, openApp }) => {
+    await openApp({ scenario: 'sample', path: '/hosts' });
+    const moreButton = getTreeItem(page, 'web-01').getByRole('button', { name: 'More' });
+    const moreBox = await getBox(moreButton);
+    const handle = page.getByRole('button', { name: 'Hide host list' });
+
+    await expect
+      .poll(async () => (await getBox(handle)).x)
+      .toBeGreaterThanOrEqual(moreBox.x + moreBox.width);
+  });
+
+  test('a sheet keeps its focused field visible when it shrinks', async ({ page, openApp }) => {
+    await openApp({ path: '/hosts' });
+    await pressButton(page, 'Add');
+    await pressButton(page, 'New folder');
+    const nameField = page.getByRole('textbox', { name: 'Name' });
+    await expect(nameField).toBeFocused();
+
+    // A browser has no on-screen keyboard. This is the height that one leaves in landscape.
+    await page.setViewportSize({ ...SCREEN_SIZES.phone, height: 140 });
+
+    await expect(nameField).toBeInViewport({ ratio: 1 });
+  });
 });

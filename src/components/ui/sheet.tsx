@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type HostInstance } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { mergeClasses } from './class-names';
 import { SheetFrame } from './sheet-frame';
 import { Text, type TextTone } from './text';
 import { useLayout } from './use-layout';
+import { useScrollIntoView } from './use-scroll-into-view';
 
 interface SheetProps {
   title: string;
@@ -29,6 +30,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { isCompact, isShort } = useLayout();
+  const { scrollViewRef, contentRef, scrollIntoView } = useScrollIntoView();
+  const focusedViewRef = useRef<HostInstance>(null);
   const swipeDown = Gesture.Fling()
     .direction(Directions.DOWN)
     .runOnJS(true)
@@ -43,8 +46,26 @@ export function Sheet({
           </View>
         </GestureDetector>
       )}
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        <View className={mergeClasses('gap-4', isCompact ? 'px-5 pb-5' : isShort ? 'p-4' : 'p-6')}>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        // The keyboard shrinks the sheet, and iOS does not then scroll to the focused field.
+        onLayout={(event) =>
+          scrollIntoView(focusedViewRef.current, event.nativeEvent.layout.height)
+        }
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          onFocus={({ target }) => {
+            focusedViewRef.current = target;
+          }}
+          onBlur={() => {
+            focusedViewRef.current = null;
+          }}
+          className={mergeClasses('gap-4', isCompact ? 'px-5 pb-5' : isShort ? 'p-4' : 'p-6')}
+        >
           <View className="flex-row items-center gap-3">
             {leading}
             <View className="flex-1 gap-0.5">

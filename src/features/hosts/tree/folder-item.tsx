@@ -11,7 +11,7 @@ import { toggleFolder } from '@/state/folders';
 import { useTheme } from '@/theme/theme-context';
 import { getIndentation } from '../indentation';
 import { useFailureToast } from '../use-failure-toast';
-import { MENU_PRESS_PROPS, TreeItem } from './tree-item';
+import { MENU_PRESS_PROPS, TreeItem, useRowPaddingRight } from './tree-item';
 import { useFolderActions } from './use-folder-actions';
 
 export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }: FolderTreeRow) {
@@ -19,6 +19,7 @@ export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }:
   const { colors } = useTheme();
   const runAction = useFailureToast();
   const actions = useFolderActions(folder);
+  const paddingRight = useRowPaddingRight();
   const Chevron = folder.collapsed ? ChevronRight : ChevronDown;
 
   return (
@@ -29,8 +30,8 @@ export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }:
         aria-expanded={!folder.collapsed}
         aria-label={`${folder.name}, ${formatCount(hostCount, 'host')}`}
         onPress={() => void runAction(() => toggleFolder(context, folder.id))}
-        className="min-h-12 flex-row items-center gap-2 py-2 pr-8 active:bg-foreground/10"
-        style={{ paddingLeft: 8 + getIndentation(depth) }}
+        className="min-h-12 flex-row items-center gap-2 py-2 active:bg-foreground/10"
+        style={{ paddingLeft: 8 + getIndentation(depth), paddingRight }}
       >
         <Chevron size={17} color={colors.muted} />
         <FolderIcon folder={folder} />

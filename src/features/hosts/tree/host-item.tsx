@@ -10,7 +10,7 @@ import { activeHostIdAtom } from '@/sessions/workspace/workspace-state';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { getIndentation } from '../indentation';
-import { MENU_PRESS_PROPS, TreeItem } from './tree-item';
+import { MENU_PRESS_PROPS, TreeItem, useRowPaddingRight } from './tree-item';
 import { useHostActions } from './use-host-actions';
 
 const connectedHostIdsAtom = atom((get) => {
@@ -30,6 +30,7 @@ export const HostItem = memo(function HostItem({ host, depth, folderPath }: Host
   const isConnected = useAtomValue(connectedHostIdsAtom).has(host.id);
   const isSelected = useAtomValue(activeHostIdAtom) === host.id;
   const actions = useHostActions(host);
+  const paddingRight = useRowPaddingRight();
 
   return (
     <TreeItem name={getHostName(host)} actions={actions} isSelected={isSelected}>
@@ -40,8 +41,8 @@ export const HostItem = memo(function HostItem({ host, depth, folderPath }: Host
         folderPath={folderPath}
         trailing={isConnected && <StatusDot tone="success" label="Connected" />}
         onPress={() => openHost(context, host.id)}
-        className="min-h-[56px] pr-8"
-        style={{ paddingLeft: 10 + getIndentation(depth) }}
+        className="min-h-[56px]"
+        style={{ paddingLeft: 10 + getIndentation(depth), paddingRight }}
       />
     </TreeItem>
   );

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 import { createFileSystem } from '../../modules/remote-engine/src/file-system';
 import { createKeyTool } from '../../modules/remote-engine/src/key-tool';
 import { loadEngine } from '../../modules/remote-engine/src/load-engine';
+import { createRdpClient } from '../../modules/remote-engine/src/rdp-client';
 import { createSshClient } from '../../modules/remote-engine/src/ssh-client';
 import { deviceAppLifecycle } from './app-lifecycle';
 import { deviceBackgroundTime } from './background-time';
@@ -16,6 +17,7 @@ import { deviceKeyValueStore } from './key-value-store';
 import { deviceKeychain } from './keychain';
 import { deviceNetwork } from './network';
 import { deviceRandom } from './random';
+import { NativeRemoteDesktopView } from './remote-desktop-view';
 import { deviceScreenPrivacy } from './screen-privacy';
 import { deviceSharing } from './sharing';
 import { WebViewTerminalPage } from './terminal-page-view';
@@ -43,6 +45,7 @@ export function createDeviceServices(): Services {
     keyValueStore: deviceKeyValueStore,
     network: deviceNetwork,
     random: deviceRandom,
+    rdp: createRdpClient(engine),
     screenPrivacy: deviceScreenPrivacy,
     sharing: deviceSharing,
     ssh: createSshClient(engine),
@@ -54,6 +57,7 @@ export function createDeviceServices(): Services {
     deviceAuthentication,
     imageScaler: deviceImageScaler,
     ContextMenu: NativeContextMenu,
+    RemoteDesktopView: NativeRemoteDesktopView,
     TerminalPageView: WebViewTerminalPage,
   };
 }

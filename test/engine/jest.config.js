@@ -8,6 +8,9 @@ module.exports = {
   ...projects.find((project) => project.displayName === 'unit'),
   displayName: 'engine',
   rootDir: '../..',
-  testMatch: ['<rootDir>/test/engine/**/*.test.ts'],
+  // The soak tests take minutes, so only `npm run test:soak` runs them.
+  testMatch: process.env.FAIRLEAD_SOAK
+    ? ['<rootDir>/test/engine/soak.test.ts']
+    : ['<rootDir>/test/engine/**/*.test.ts', '!**/soak.test.ts'],
   testTimeout: 120_000,
 };

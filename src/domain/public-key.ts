@@ -5,7 +5,7 @@ import type { SshKey } from './ssh-key';
 const UINT32_BYTE_COUNT = 4;
 
 /** The fingerprint of an SSH public key blob, as `ssh-keygen -l` prints it. */
-export function getBlobFingerprint(blob: Uint8Array): string {
+function getBlobFingerprint(blob: Uint8Array): string {
   return `SHA256:${base64nopad.encode(sha256(blob))}`;
 }
 

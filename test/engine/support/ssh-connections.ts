@@ -17,7 +17,7 @@ import { createSshClient } from '../../../modules/remote-engine/src/ssh-client';
 import { stopAfterTest } from './servers';
 
 export const IMPLEMENTATIONS = ['openssh', 'dropbear'] as const;
-export const TERMINAL_SIZE = { columns: 80, rows: 24 };
+const TERMINAL_SIZE = { columns: 80, rows: 24 };
 
 const sshClient = createSshClient(loadEngine());
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { KeyboardInteractiveChallenge, SshConnectionOptions } from '@/services/ssh-client';
 
-import { startScriptedSshServer } from './support/scripted-ssh-server';
+import { omitSignatureAlgorithms, startScriptedSshServer } from './support/scripted-ssh-server';
 import { startSshServer } from './support/servers';
 import { connectTo, getCredential, IMPLEMENTATIONS } from './support/ssh-connections';
 import { runSshKeygen } from './support/ssh-keygen';
@@ -216,5 +216,40 @@ describe('keyboard-interactive authentication', () => {
         authenticate(() => new Promise(() => {}), { challengeReplyTimeoutMs: 100 }),
       ).rejects.toMatchObject({ code: 'timeout' });
     });
+  });
+});
+
+describe('a server without server-sig-algs', () => {
+  /** Signs in with a new key, and returns the algorithm of each signature that the server got. */
+  async function listSignatureAlgorithms(keygenOptions: string): Promise<string[]> {
+    const algorithms: string[] = [];
+    const endpoint = await startScriptedSshServer((client) => {
+      omitSignatureAlgorithms(client);
+      client.on('authentication', (request) => {
+        if (request.method !== 'publickey') {
+          request.reject(['publickey']);
+          return;
+        }
+        if (request.signature) {
+          algorithms.push(request.key.algo);
+        }
+        request.accept();
+      });
+    });
+    const connection = await connectTo(endpoint);
+    const { privateKey } = runSshKeygen(keygenOptions);
+    await connection.authenticate('tester', { method: 'key', privateKey, passphrase: null });
+    return algorithms;
+  }
+
+  it.each(['-t rsa -b 2048', '-t rsa -b 2048 -m PEM'])(
+    'gets no SHA-1 signature from a key from ssh-keygen %s',
+    async (options) => {
+      expect(await listSignatureAlgorithms(options)).toEqual([]);
+    },
+  );
+
+  it('gets a signature from an Ed25519 key', async () => {
+    expect(await listSignatureAlgorithms('-t ed25519')).toEqual(['ssh-ed25519']);
   });
 });

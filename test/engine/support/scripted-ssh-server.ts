@@ -32,6 +32,21 @@ export function startScriptedSshServer(onClient: (client: Connection) => void): 
   return startTcpServer((socket) => server.injectSocket(socket));
 }
 
+interface ProtocolInternals {
+  _kex: { remoteExtInfoEnabled: boolean };
+  _onHandshakeComplete: (...handshakeArguments: unknown[]) => void;
+}
+
+/** Stops the server from sending server-sig-algs to `client`. No available server has an option. */
+export function omitSignatureAlgorithms(client: Connection): void {
+  const protocol = (client as unknown as { _protocol: ProtocolInternals })._protocol;
+  const completeHandshake = protocol._onHandshakeComplete;
+  protocol._onHandshakeComplete = (...handshakeArguments) => {
+    protocol._kex.remoteExtInfoEnabled = false;
+    completeHandshake(...handshakeArguments);
+  };
+}
+
 /** Returns an authenticated connection to a scripted server that requires no credential. */
 export async function signInToScriptedServer(
   onClient: (client: Connection) => void,

@@ -8,7 +8,7 @@ import { IMPLEMENTATIONS, signIn, TestShell } from './support/ssh-connections';
 
 const MEGABYTE = 1024 * 1024;
 /** The engine's limit of unacknowledged output, plus one chunk. */
-const MAX_UNACKNOWLEDGED_BYTE_COUNT = (256 + 64) * 1024;
+const MAX_UNACKNOWLEDGED_BYTE_COUNT = (384 + 64) * 1024;
 
 function computeHash(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
@@ -48,7 +48,7 @@ describe.each(IMPLEMENTATIONS)(
       const shell = await TestShell.open(connection);
       await shell.startRawCommand('cat data && touch finished && cat');
       shell.pause();
-      await shell.waitForByteCount(256 * 1024);
+      await shell.waitForByteCount(384 * 1024);
       return { connection, shell, expectedHash };
     }
 

@@ -1,3 +1,5 @@
+import { type RdpServer, type RdpServerOptions, startRdpServer } from './rdp-server';
+import { type ShadowServer, startShadowServer } from './shadow-server';
 import { type SshServer, type SshServerOptions, startSshServer } from './ssh-server';
 import { startTcpProxy, type TcpProxy, type TcpProxyOptions } from './tcp-proxy';
 
@@ -16,6 +18,14 @@ export class ServerGroup {
 
   async startSshServer(options?: SshServerOptions): Promise<SshServer> {
     return this.add(await startSshServer(options));
+  }
+
+  async startRdpServer(options?: RdpServerOptions): Promise<RdpServer> {
+    return this.add(await startRdpServer(options));
+  }
+
+  async startShadowServer(): Promise<ShadowServer> {
+    return this.add(await startShadowServer());
   }
 
   async startTcpProxy(options: TcpProxyOptions): Promise<TcpProxy> {

@@ -1,4 +1,6 @@
+import type { RdpServer, RdpServerOptions } from '../../../dev/servers/rdp-server';
 import { ServerGroup } from '../../../dev/servers/server-group';
+import type { ShadowServer } from '../../../dev/servers/shadow-server';
 import type { SshServer, SshServerOptions } from '../../../dev/servers/ssh-server';
 import type { TcpProxy, TcpProxyOptions } from '../../../dev/servers/tcp-proxy';
 
@@ -9,6 +11,16 @@ afterEach(() => servers.stop());
 /** Starts a server that stops after the current test. */
 export function startSshServer(options?: SshServerOptions): Promise<SshServer> {
   return servers.startSshServer(options);
+}
+
+/** Starts a server that stops after the current test. */
+export function startRdpServer(options?: RdpServerOptions): Promise<RdpServer> {
+  return servers.startRdpServer(options);
+}
+
+/** Starts a server that stops after the current test. */
+export function startShadowServer(): Promise<ShadowServer> {
+  return servers.startShadowServer();
 }
 
 /** Starts a proxy that stops after the current test. */

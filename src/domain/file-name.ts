@@ -33,7 +33,9 @@ export function appendNameSuffix(stem: string, suffix: string): string {
 
 /** The name under which a download is written until it is complete. */
 export function getPartName(name: string): string {
-  return appendNameSuffix(name, PART_SUFFIX);
+  const partName = appendNameSuffix(name, PART_SUFFIX);
+  // Shortening can turn a name of the maximum length that ends in .part into itself.
+  return partName === name ? appendNameSuffix(name, `~${PART_SUFFIX}`) : partName;
 }
 
 /** The name of a second copy: `dump.sql.gz` becomes `dump 2.sql.gz`. */

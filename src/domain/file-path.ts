@@ -26,11 +26,6 @@ export function normalizePath(path: string): string {
   return `/${names.join('/')}`;
 }
 
-/** Whether `path` is `directory` or one of its descendants. */
-export function isPathWithin(directory: string, path: string): boolean {
-  return joinPath(normalizePath(path), '').startsWith(joinPath(normalizePath(directory), ''));
-}
-
 export interface PathBases {
   /** What `/` stands for. The result never leaves it. */
   rootDirectory: string;

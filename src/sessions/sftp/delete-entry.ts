@@ -1,7 +1,7 @@
 import type { FileSide } from '@/domain/file-entry';
 import { isSafeFileName } from '@/domain/file-name';
 import { joinPath } from '@/domain/file-path';
-import { FileError, type FileOperations } from '@/services/file-system';
+import { FileError, hasFileErrorCode, type FileOperations } from '@/services/file-system';
 import { listAllEntries } from './file-queries';
 
 interface Deletion {
@@ -32,6 +32,13 @@ export async function deleteContents(deletion: Deletion, directory: string): Pro
       throw new FileError('invalidName', side, `${directory} lists the name ${name}`);
     }
     const path = joinPath(directory, name);
-    await (type === 'file' ? files.removeFile(path) : deleteEntry(deletion, path));
+    try {
+      await (type === 'file' ? files.removeFile(path) : deleteEntry(deletion, path));
+    } catch (error) {
+      // Another process may have removed the entry since the listing.
+      if (!hasFileErrorCode(error, 'notFound')) {
+        throw error;
+      }
+    }
   }
 }

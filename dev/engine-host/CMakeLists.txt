@@ -20,7 +20,9 @@ add_compile_definitions(DEBUG)
 if(SANITIZERS)
   add_compile_options(-O1 -g1 -fno-omit-frame-pointer -fno-sanitize-recover=all
                       -fsanitize=${SANITIZERS})
-  add_link_options(-fsanitize=${SANITIZERS})
+  # Node exports uninstrumented copies of templates such as shared_ptr's. The addon must bind to its
+  # own, or ThreadSanitizer misses their atomics and reports races.
+  add_link_options(-fsanitize=${SANITIZERS} LINKER:-Bsymbolic-functions)
 else()
   add_compile_options(-O2 -g1)
 endif()

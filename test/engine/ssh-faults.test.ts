@@ -2,6 +2,7 @@ import type { SshConnection, SshErrorCode } from '@/services/ssh-client';
 
 import { findFreePort, LOOPBACK_ADDRESS } from '../../dev/servers/ports';
 import { waitUntil } from '../../dev/servers/wait-until';
+import { startFullListener } from './support/full-listener';
 import { getResourceCounts, waitForResourceRelease } from './support/resource-counts';
 import { signInToScriptedServer, startTcpServer } from './support/scripted-ssh-server';
 import { startSshServer, startTcpProxy } from './support/servers';
@@ -24,6 +25,11 @@ describe('connect', () => {
   it('rejects with refused when nothing listens', async () => {
     const port = await findFreePort();
     await expectFailure(() => connectTo({ address: LOOPBACK_ADDRESS, port }), 'refused');
+  });
+
+  it('rejects with timeout when the TCP handshake gets no answer', async () => {
+    const endpoint = await startFullListener();
+    await expectFailure(() => connectTo(endpoint, { stepTimeoutMs: 1_000 }), 'timeout');
   });
 
   // The resolver rejects these without sending a query.

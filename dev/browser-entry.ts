@@ -4,6 +4,7 @@ import { chooseBrowserFile } from './browser-file-chooser';
 import { browserImageScaler } from './browser-image-scaler';
 import { BrowserMap } from './browser-map';
 import { FakeContextMenu } from './context-menu.fake';
+import { BrowserDesktopView } from './desktop/browser-desktop-view';
 import { FakeDocumentPicker } from './document-picker.fake';
 import { FakeKeyValueStore } from './key-value-store.fake';
 import { FakeKeychain } from './keychain.fake';
@@ -27,6 +28,7 @@ export function createBrowserServices(scenario: string) {
     keychain: new FakeKeychain(new BrowserMap(`fairlead.${scenario}.keychain`)),
     keyValueStore: new FakeKeyValueStore(new BrowserMap(`fairlead.${scenario}.values`)),
     ContextMenu: FakeContextMenu,
+    RemoteDesktopView: BrowserDesktopView,
     TerminalPageView: IframeTerminalPage,
   } satisfies Partial<Services>;
 }

@@ -12,6 +12,7 @@ import { FakeKeyValueStore } from './key-value-store.fake';
 import { FakeKeychain } from './keychain.fake';
 import { FakeNetwork } from './network.fake';
 import { FakeRandom } from './random.fake';
+import { FakeRdpClient } from './rdp-client.fake';
 import { FakeScreenPrivacy } from './screen-privacy.fake';
 import { FakeSharing } from './sharing.fake';
 import { FakeSshClient } from './ssh-client.fake';
@@ -29,8 +30,9 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 
 /** Imports nothing from React Native, so it also runs in plain Node. The views draw nothing. */
 export function createFakeServices() {
-  const views: Pick<Services, 'ContextMenu' | 'TerminalPageView'> = {
+  const views: Pick<Services, 'ContextMenu' | 'RemoteDesktopView' | 'TerminalPageView'> = {
     ContextMenu: EmptyView,
+    RemoteDesktopView: EmptyView,
     TerminalPageView: EmptyView,
   };
   const fileSystem = new FakeFileSystem();
@@ -48,6 +50,7 @@ export function createFakeServices() {
     keyValueStore: new FakeKeyValueStore(),
     network: new FakeNetwork(),
     random: new FakeRandom(),
+    rdp: new FakeRdpClient(),
     screenPrivacy: new FakeScreenPrivacy(),
     sharing: new FakeSharing(),
     ssh: new FakeSshClient(fileSystem.tree),

@@ -3,11 +3,17 @@ import type { Folder } from '@/domain/folder';
 import { FOLDER_COLORS } from '@/domain/folder-form';
 import { DEFAULT_PORTS, type Host } from '@/domain/host';
 import { getTrustScope } from '@/domain/trust';
-import type { KnownHost } from '@/domain/trust-records';
+import type { KnownHost, RdpCertPin } from '@/domain/trust-records';
 import type { AppContext } from '@/state/app-context';
-import { folderCollection, hostCollection, knownHostCollection } from '@/state/collections';
+import {
+  folderCollection,
+  hostCollection,
+  knownHostCollection,
+  rdpCertPinCollection,
+} from '@/state/collections';
 import { generateKey } from '@/state/keys';
 import { runTransaction } from '@/state/storage/transaction';
+import { getFakeCertificate } from './rdp-server.fake';
 import { getFakeHostKey } from './ssh-server.fake';
 
 type SampleHost = Partial<Host> & Pick<Host, 'label' | 'address'> & { minutesSinceUse?: number };
@@ -141,7 +147,18 @@ function createKnownHost(host: Host, hosts: Host[]): KnownHost {
   return { ...hostKey, id: host.id, hostPattern: hostPort, jumpChain, addedAt: host.createdAt };
 }
 
-/** Stores a key, four folders and 14 hosts. The SSH hosts that have been used are trusted. */
+function createPin(host: Host, hosts: Host[]): RdpCertPin {
+  const jumpHosts = hosts.filter((other) => other.id === host.jumpHostId);
+  const { fingerprintSha256 } = getFakeCertificate(host.address, host.port);
+  return {
+    ...getTrustScope(host, jumpHosts),
+    id: host.id,
+    fingerprintSha256,
+    addedAt: host.createdAt,
+  };
+}
+
+/** Stores a key, four folders and 14 hosts. The hosts that have been used are trusted. */
 export async function seedSampleData(context: AppContext): Promise<void> {
   const key = await generateKey(context, { name: 'Work key', type: 'ed25519' });
   const hosts = HOSTS.map((sample) => createHost(sample, key.id));
@@ -155,6 +172,8 @@ export async function seedSampleData(context: AppContext): Promise<void> {
       putRecord(hostCollection, { ...host, secretRef });
       if (host.protocol === 'ssh' && host.lastUsedAt !== null) {
         putRecord(knownHostCollection, createKnownHost(host, hosts));
+      } else if (host.lastUsedAt !== null) {
+        putRecord(rdpCertPinCollection, createPin(host, hosts));
       }
     }
   });

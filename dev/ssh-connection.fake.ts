@@ -43,6 +43,10 @@ export class FakeSshConnection implements SshConnection {
     return this.hostKey !== null && this.endCode === null;
   }
 
+  allowsForwarding(): boolean {
+    return this.getConfig().allowsForwarding;
+  }
+
   async connect({
     address,
     port,
@@ -58,7 +62,7 @@ export class FakeSshConnection implements SshConnection {
 
     if (jumpConnection instanceof FakeSshConnection) {
       jumpConnection.assertAuthenticated();
-      if (!jumpConnection.getConfig().allowsForwarding) {
+      if (!jumpConnection.allowsForwarding()) {
         throw new SshError('forwardingRefused');
       }
       if (fault === 'refused' || fault === 'nameNotResolved' || fault === 'unreachable') {

@@ -7,6 +7,7 @@ import { ThemeProvider } from '@/theme/theme-context';
 import type { FakeServices } from '../fake-services';
 import { BillingControls } from './billing-controls';
 import { DeviceControls } from './device-controls';
+import { RdpControls } from './rdp-controls';
 import { SshControls } from './ssh-controls';
 
 /** The switches of the stand-ins, in a panel that floats above the app. */
@@ -21,6 +22,7 @@ export function ControlsPanel({ services }: { services: FakeServices }): ReactEl
         <ThemeProvider theme={fairleadDark}>
           <ScrollView contentContainerClassName="gap-5 p-4">
             <SshControls ssh={services.ssh} />
+            <RdpControls rdp={services.rdp} />
             <BillingControls billing={services.billing} />
             <DeviceControls services={services} />
           </ScrollView>

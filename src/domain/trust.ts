@@ -1,5 +1,5 @@
 import { formatHostPort, type Host } from './host';
-import type { KnownHost } from './trust-records';
+import type { KnownHost, RdpCertPin } from './trust-records';
 
 type Endpoint = Pick<Host, 'address' | 'port'>;
 
@@ -15,6 +15,11 @@ export type HostKeyVerdict =
   | { status: 'trusted' }
   | { status: 'unknown'; hasOtherKeyOnOtherChain: boolean }
   | { status: 'changed'; stored: KnownHost };
+
+export type CertificateVerdict =
+  | { status: 'trusted' }
+  | { status: 'unknown'; hasOtherPinOnOtherChain: boolean }
+  | { status: 'changed'; stored: RdpCertPin };
 
 export function getTrustScope(host: Endpoint, jumpHosts: readonly Endpoint[]): TrustScope {
   const formatEndpoint = (endpoint: Endpoint): string => formatHostPort(endpoint).toLowerCase();
@@ -52,6 +57,36 @@ export function checkHostKey(
     status: 'unknown',
     hasOtherKeyOnOtherChain: [...knownHosts.values()].some(
       (known) => known.hostPattern === scope.hostPort && !isSameKey(known),
+    ),
+  };
+}
+
+export function findRdpCertPin(
+  pins: ReadonlyMap<string, RdpCertPin>,
+  scope: TrustScope,
+): RdpCertPin | undefined {
+  return [...pins.values()].find(
+    ({ hostPort, jumpChain }) =>
+      hostPort === scope.hostPort && isSameJumpChain(jumpChain, scope.jumpChain),
+  );
+}
+
+/** Only the pin decides: neither a certificate authority nor the validity dates are consulted. */
+export function checkCertificate(
+  pins: ReadonlyMap<string, RdpCertPin>,
+  scope: TrustScope,
+  fingerprintSha256: string,
+): CertificateVerdict {
+  const isSamePin = (pin: RdpCertPin): boolean => pin.fingerprintSha256 === fingerprintSha256;
+
+  const stored = findRdpCertPin(pins, scope);
+  if (stored) {
+    return isSamePin(stored) ? { status: 'trusted' } : { status: 'changed', stored };
+  }
+  return {
+    status: 'unknown',
+    hasOtherPinOnOtherChain: [...pins.values()].some(
+      (pin) => pin.hostPort === scope.hostPort && !isSamePin(pin),
     ),
   };
 }

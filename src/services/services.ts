@@ -13,6 +13,8 @@ import type { KeyValueStore } from './key-value-store';
 import type { Keychain } from './keychain';
 import type { Network } from './network';
 import type { Random } from './random';
+import type { RdpClient } from './rdp-client';
+import type { RemoteDesktopView } from './remote-desktop-view';
 import type { ScreenPrivacy } from './screen-privacy';
 import type { Sharing } from './sharing';
 import type { SshClient } from './ssh-client';
@@ -40,6 +42,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   network: Network;
   random: Random;
+  rdp: RdpClient;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
   ssh: SshClient;
@@ -51,5 +54,6 @@ export interface Services {
   deviceAuthentication: DeviceAuthentication;
   imageScaler: ImageScaler;
   ContextMenu: ComponentType<ContextMenuProps>;
+  RemoteDesktopView: RemoteDesktopView;
   TerminalPageView: ComponentType<TerminalPageViewProps>;
 }

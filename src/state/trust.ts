@@ -1,8 +1,13 @@
 import { atom } from 'jotai';
-import { findKnownHost, type TrustScope } from '@/domain/trust';
+import { findKnownHost, findRdpCertPin, type TrustScope } from '@/domain/trust';
 import type { SshHostKey } from '@/services/ssh-client';
 import type { AppContext } from './app-context';
-import { knownHostCollection, knownHostsAtom, rdpCertPinCollection } from './collections';
+import {
+  knownHostCollection,
+  knownHostsAtom,
+  rdpCertPinCollection,
+  rdpCertPinsAtom,
+} from './collections';
 import { createId } from './ids';
 import { runTransaction } from './storage/transaction';
 import { unreadableRecordsAtom } from './storage/unreadable-records';
@@ -10,6 +15,12 @@ import { unreadableRecordsAtom } from './storage/unreadable-records';
 export const hasUnreadableKnownHostsAtom = atom((get) =>
   get(unreadableRecordsAtom).some(
     ({ collectionName }) => collectionName === knownHostCollection.name,
+  ),
+);
+
+export const hasUnreadableRdpCertPinsAtom = atom((get) =>
+  get(unreadableRecordsAtom).some(
+    ({ collectionName }) => collectionName === rdpCertPinCollection.name,
   ),
 );
 
@@ -25,6 +36,22 @@ export function saveKnownHost(
       hostPattern: scope.hostPort,
       jumpChain: scope.jumpChain,
       keyType,
+      fingerprintSha256,
+      addedAt: new Date().toISOString(),
+    });
+  });
+}
+
+/** Stores `fingerprintSha256` as the only pin of `scope`. */
+export function saveRdpCertPin(
+  context: AppContext,
+  scope: TrustScope,
+  fingerprintSha256: string,
+): Promise<void> {
+  return runTransaction(context, ({ get, putRecord }) => {
+    putRecord(rdpCertPinCollection, {
+      ...scope,
+      id: findRdpCertPin(get(rdpCertPinsAtom), scope)?.id ?? createId(context),
       fingerprintSha256,
       addedAt: new Date().toISOString(),
     });

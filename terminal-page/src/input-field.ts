@@ -2,7 +2,7 @@ import type { TerminalInput } from '../../src/domain/key-encoding';
 import { findShortcut } from '../../src/domain/terminal-shortcuts';
 import { postToApp } from './bridge';
 import { appendElement } from './dom';
-import { EditTracker, PADDING } from './edit-tracker';
+import { EditTracker, PADDING } from '../../src/domain/edit-tracker';
 import type { Grid } from './grid';
 import { translateKeyEvent } from './key-events';
 

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { Root } from '@/root';
 import { loadState } from '@/state/load-state';
 import { FakeContextMenu } from '../../dev/context-menu.fake';
+import { FakeRemoteDesktopView } from '../../dev/remote-desktop-view.fake';
 import { FakeTerminalPageView } from '../../dev/terminal-page-view.fake';
 import { createTestContext } from './test-context';
 
@@ -21,6 +22,7 @@ export async function renderApp({ device = 'phone', prepare }: RenderOptions = {
 
   const context = createTestContext({
     ContextMenu: FakeContextMenu,
+    RemoteDesktopView: FakeRemoteDesktopView,
     TerminalPageView: FakeTerminalPageView,
   });
   await loadState(context, 'dark');

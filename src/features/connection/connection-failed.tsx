@@ -60,6 +60,7 @@ export function ConnectionFailed({
     edit: [retry, edit],
     enterPassword: [edit, enterPassword],
     reviewKey: [edit, { title: 'Review key', onPress: reconnect }],
+    reviewCertificate: [edit, { title: 'Review certificate', onPress: reconnect }],
     reviewTrust: [retry, { title: 'Open Keys', onPress: () => router.navigate('/keys') }],
     none: [],
   };

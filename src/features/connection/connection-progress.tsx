@@ -21,7 +21,7 @@ export function ConnectionProgress({ session, onCancel }: ConnectionProgressProp
   const currentHop = session.hops.find(({ step }) => step !== 'ready');
   const isPrompting = request !== undefined && request.route.host.id === currentHop?.host.id;
   const hasChangedKey =
-    isPrompting && request.type === 'hostKey' && request.verdict.status === 'changed';
+    isPrompting && request.type !== 'credential' && request.verdict.status === 'changed';
   const bannerHop = session.hops.filter(({ banner }) => banner !== null).at(-1);
 
   const cancelButton = (

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { connectionPrompts } from '@/sessions/connection/connection-prompts';
+import { CertificateSheet } from './certificate-sheet';
 import { CredentialSheet } from './credential-sheet';
 import { HostKeySheet } from './host-key-sheet';
 
@@ -12,9 +13,13 @@ export function ConnectionPromptLayer(): ReactElement | null {
   }
   const { id, request, respond } = prompt;
   const cancel = (): void => respond(null);
-  return request.type === 'hostKey' ? (
-    <HostKeySheet key={id} request={request} onTrust={() => respond('trust')} onCancel={cancel} />
-  ) : (
-    <CredentialSheet key={id} request={request} onSubmit={respond} onCancel={cancel} />
-  );
+  const trust = (): void => respond('trust');
+  switch (request.type) {
+    case 'hostKey':
+      return <HostKeySheet key={id} request={request} onTrust={trust} onCancel={cancel} />;
+    case 'certificate':
+      return <CertificateSheet key={id} request={request} onTrust={trust} onCancel={cancel} />;
+    case 'credential':
+      return <CredentialSheet key={id} request={request} onSubmit={respond} onCancel={cancel} />;
+  }
 }

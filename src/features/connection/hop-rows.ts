@@ -31,7 +31,8 @@ export function getHopRows(session: Session, hasChangedKey = false): HopRow[] {
       return { host, state: 'waiting', status: 'Not connected' };
     }
     if (step === 'verifying' && hasChangedKey) {
-      return { host, state: 'failed', status: 'Host key changed' };
+      const subject = host.protocol === 'rdp' ? 'Certificate' : 'Host key';
+      return { host, state: 'failed', status: `${subject} changed` };
     }
     return getProgressRow(hop, hopIndex === hops.length - 1);
   });

@@ -1,14 +1,16 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Monitor from 'lucide-react-native/icons/monitor';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { SessionKind } from '@/domain/session';
 import { SftpScreen } from '@/features/sftp/sftp-screen';
 import { confirmCancelTransfers } from '@/features/sftp/transfers/active-transfers';
+import { DesktopFrame } from './desktop-frame';
 import type { SessionView } from './session-view';
 import { listTerminalActions } from './terminal-actions';
 import { TerminalFrame } from './terminal-frame';
 
 /** The factory of each kind is in sessions/workspace/start-session.ts. */
-const SESSION_VIEWS: Partial<Record<SessionKind, SessionView>> = {
+const SESSION_VIEWS: Record<SessionKind, SessionView> = {
   ssh: {
     icon: SquareTerminal,
     Pane: TerminalFrame,
@@ -26,12 +28,16 @@ const SESSION_VIEWS: Partial<Record<SessionKind, SessionView>> = {
     listActions: () => [],
     confirmClose: confirmCancelTransfers,
   },
+  rdp: {
+    icon: Monitor,
+    Pane: DesktopFrame,
+    isSplittable: false,
+    hasKeyBar: false,
+    isFullScreen: true,
+    listActions: () => [],
+  },
 };
 
 export function getSessionView(kind: SessionKind): SessionView {
-  const view = SESSION_VIEWS[kind];
-  if (!view) {
-    throw new Error(`SESSION_VIEWS has no entry for kind ${kind}`);
-  }
-  return view;
+  return SESSION_VIEWS[kind];
 }

@@ -1,8 +1,14 @@
+import { RdpError, type RdpErrorCode } from '@/services/rdp-client';
 import { SshError, type SshErrorCode } from '@/services/ssh-client';
+
+/** The codes that only a Remote Desktop session fails with. */
+export type RdpFailureCode =
+  Exclude<RdpErrorCode, SshErrorCode> | 'rdpProtocolError' | 'pinUnreadable' | 'pinNotSaved';
 
 /** Every code has one row in failure-text.ts. */
 export type FailureCode =
   | SshErrorCode
+  | RdpFailureCode
   | 'hostMissing'
   | 'jumpHostMissing'
   | 'jumpHostNotSsh'
@@ -40,6 +46,10 @@ export class ConnectionError extends Error {
 export function toConnectionFailure(error: unknown, defaultHopIndex: number): ConnectionFailure {
   if (error instanceof ConnectionError) {
     return { code: error.code, hopIndex: error.hopIndex ?? defaultHopIndex };
+  }
+  if (error instanceof RdpError) {
+    const code = error.code === 'protocolError' ? 'rdpProtocolError' : error.code;
+    return { code, hopIndex: defaultHopIndex };
   }
   return { code: error instanceof SshError ? error.code : 'unexpected', hopIndex: defaultHopIndex };
 }

@@ -1,4 +1,5 @@
-import type { HostKeyVerdict } from '@/domain/trust';
+import type { CertificateVerdict, HostKeyVerdict } from '@/domain/trust';
+import type { RdpCertificate } from '@/services/rdp-client';
 import type { KeyboardInteractiveChallenge, SshHostKey } from '@/services/ssh-client';
 import type { AppContext } from '@/state/app-context';
 import { createPromptQueue } from '../prompt-queue';
@@ -9,6 +10,13 @@ export interface HostKeyRequest {
   route: Route;
   hostKey: SshHostKey;
   verdict: Exclude<HostKeyVerdict, { status: 'trusted' }>;
+}
+
+export interface CertificateRequest {
+  type: 'certificate';
+  route: Route;
+  certificate: RdpCertificate;
+  verdict: Exclude<CertificateVerdict, { status: 'trusted' }>;
 }
 
 export type CredentialQuestion =
@@ -32,9 +40,9 @@ export interface CredentialAnswer {
   shouldSave: boolean;
 }
 
-/** One queue for both types, so that a new prompt never replaces the one being answered. */
+/** One queue for all types, so that a new prompt never replaces the one being answered. */
 export const connectionPrompts = createPromptQueue<
-  HostKeyRequest | CredentialRequest,
+  HostKeyRequest | CertificateRequest | CredentialRequest,
   'trust' | CredentialAnswer
 >();
 
@@ -44,6 +52,19 @@ export async function requestHostKeyTrust(
   signal: AbortSignal,
 ): Promise<boolean> {
   const answer = await connectionPrompts.request(context, { type: 'hostKey', ...request }, signal);
+  return answer === 'trust';
+}
+
+export async function requestCertificateTrust(
+  context: AppContext,
+  request: Omit<CertificateRequest, 'type'>,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const answer = await connectionPrompts.request(
+    context,
+    { type: 'certificate', ...request },
+    signal,
+  );
   return answer === 'trust';
 }
 

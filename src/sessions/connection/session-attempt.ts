@@ -74,6 +74,10 @@ export function createSessionAttempt(context: AppContext, options: AttemptOption
     getBanner: () => getSession(context, sessionId)?.hops.at(-1)?.banner ?? null,
     reportProgress: (step) =>
       updateHops((hopIndex) => (hopIndex === lastHopIndex ? { step } : undefined)),
+    reportUnsavedSecret: () =>
+      updateHops((hopIndex) =>
+        hopIndex === lastHopIndex ? { hasUnsavedSecret: true } : undefined,
+      ),
     reportClosed: options.onClosed,
     reportFailed: (code) => options.onFailed({ code, hopIndex: lastHopIndex }),
   };

@@ -28,6 +28,8 @@ export interface SessionAttempt {
   getBanner(): string | null;
   /** Reports the step of the last hop, for a driver that connects that hop itself. */
   reportProgress(step: HopStep): void;
+  /** Reports that the typed password of the last hop could not be saved. */
+  reportUnsavedSecret(): void;
   reportClosed(reason: CloseReason): void;
   reportFailed(code: FailureCode): void;
 }

@@ -19,7 +19,7 @@ export interface CredentialOptions {
   signal: AbortSignal;
   /** Asks for the password even when one is saved. */
   shouldAskPassword: boolean;
-  onBanner: (banner: string) => void;
+  onBanner?: (banner: string) => void;
 }
 
 /** Supplies the credentials of one sign-in, from the keychain or from the user. */
@@ -41,7 +41,7 @@ export class SignInCredentials {
     const message = sanitizeServerText(text);
     if (message !== '' && !this.serverMessages.has(message)) {
       this.serverMessages.add(message);
-      this.options.onBanner(this.getBanner());
+      this.options.onBanner?.(this.getBanner());
     }
   }
 

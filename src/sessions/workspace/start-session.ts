@@ -1,5 +1,6 @@
 import type { SessionKind } from '@/domain/session';
 import type { AppContext } from '@/state/app-context';
+import { createDesktopSession } from '../rdp/desktop-session';
 import { createSftpSession } from '../sftp/sftp-session';
 import { createTerminalSession } from '../terminal/terminal-session';
 
@@ -7,15 +8,12 @@ import { createTerminalSession } from '../terminal/terminal-session';
 type SessionFactory = (context: AppContext, hostId: string) => string;
 
 /** The views of each kind are in features/workspace/session-views.ts. */
-const SESSION_FACTORIES: Partial<Record<SessionKind, SessionFactory>> = {
+const SESSION_FACTORIES: Record<SessionKind, SessionFactory> = {
   ssh: createTerminalSession,
   sftp: createSftpSession,
+  rdp: createDesktopSession,
 };
 
 export function startSession(context: AppContext, kind: SessionKind, hostId: string): string {
-  const createSession = SESSION_FACTORIES[kind];
-  if (!createSession) {
-    throw new Error(`SESSION_FACTORIES has no entry for kind ${kind}`);
-  }
-  return createSession(context, hostId);
+  return SESSION_FACTORIES[kind](context, hostId);
 }

@@ -1,4 +1,4 @@
-import { encodeInput } from '../../src/domain/key-encoding';
+import { encodeInput } from './key-encoding';
 import { EditTracker, PADDING } from './edit-tracker';
 
 const DEL = '\x7f';

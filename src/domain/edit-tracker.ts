@@ -1,4 +1,4 @@
-import type { TerminalInput } from '../../src/domain/key-encoding';
+import type { TerminalInput } from './key-encoding';
 
 /** The field's value before any typing. It gives Backspace something to delete. */
 export const PADDING = ' '.repeat(64);

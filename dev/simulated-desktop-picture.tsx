@@ -15,8 +15,8 @@ import {
   getWindowFrames,
   TASKBAR_HEIGHT,
   type DesktopScene,
-} from './desktop-scene';
-import type { SimulatedDesktop } from './simulated-desktop';
+} from './desktop/desktop-scene';
+import type { SimulatedDesktop } from './desktop/simulated-desktop';
 
 const WALLPAPER_COLORS = ['#0a2a66', '#1668c9', '#6cc0ee'] as const;
 const SHADOW = '0 10px 32px rgba(0, 0, 0, 0.35)';

@@ -12,7 +12,7 @@ import type { FileBrowser } from './use-file-browser';
 import type { FileMenus } from './use-file-menus';
 
 /** The height of an empty state with its icon and a button. */
-const FULL_STATE_HEIGHT = 310;
+const FULL_STATE_HEIGHT = 240;
 
 interface FileListProps {
   browser: FileBrowser;

@@ -53,7 +53,7 @@ export function ListingState({ browser, isLow }: ListingStateProps): ReactElemen
       isDenied ? FolderLock : FolderX,
       isDenied ? 'Permission denied' : 'Can’t open this folder',
       isDenied
-        ? `You aren’t allowed to see inside this folder on ${browser.title}.`
+        ? 'Your account isn’t allowed to see inside this folder.'
         : getFileErrorText(context, listing.error),
       <>
         {listing.directory !== operations.rootDirectory &&

@@ -40,7 +40,7 @@ export function PaneToolbar(props: PaneToolbarProps): ReactElement {
 
   return (
     <View className="min-h-12 flex-row items-center pl-4 pr-1">
-      <View className="pr-1">
+      <View>
         <Icon size={19} color={colors.muted} />
       </View>
       <Breadcrumbs browser={browser} />

@@ -1,0 +1,173 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import type { SshServer } from '../../dev/servers/ssh-server';
+import { storeServerHost } from '../engine/support/server-hosts';
+import { storeTrustedHost } from '../support/fake-hosts';
+import { expect, test } from './support/fixtures';
+import {
+  chooseFileAction,
+  connectSftp,
+  dragRowOver,
+  getDevicePane,
+  getFileRow,
+  getServerPane,
+  getTransferRow,
+  goToPath,
+  pressSheetButton,
+} from './support/sftp';
+import { getTerminal } from './support/terminal';
+import { SCREEN_SIZES } from '../screenshots/support/screen-variants';
+
+/** Not a multiple of any buffer size. */
+const FILE_BYTES = randomBytes(3_000_017);
+
+function getDocumentsDirectory(page: Page): Promise<string> {
+  return page.evaluate(() => window.fairlead.services.fileSystem.documentsDirectory);
+}
+
+async function expectFileBytes(filePath: string, expectedBytes: Buffer): Promise<void> {
+  await expect.poll(() => existsSync(filePath)).toBe(true);
+  expect(readFileSync(filePath).equals(expectedBytes)).toBe(true);
+}
+
+test.describe('against OpenSSH', () => {
+  let server: SshServer;
+
+  test.beforeEach(async ({ servers }) => {
+    server = await servers.startSshServer({ name: 'web' });
+    mkdirSync(path.join(server.homeDirectory, 'config'));
+    writeFileSync(path.join(server.homeDirectory, 'backup #1.tar'), FILE_BYTES);
+    await server.setHomeOwnership();
+  });
+
+  test.describe('on a direct link', () => {
+    let documentsDirectory: string;
+
+    test.beforeEach(async ({ page, openApp }) => {
+      await openApp({
+        live: true,
+        path: '/hosts',
+        seed: (context) => storeServerHost(context, server),
+      });
+      documentsDirectory = await getDocumentsDirectory(page);
+    });
+
+    test('acceptance 7: a download is in the directory that Files shows', async ({ page }) => {
+      await connectSftp(page, 'web');
+
+      await chooseFileAction(getServerPane(page), 'backup #1.tar', 'Download');
+
+      await expect(getFileRow(getDevicePane(page), 'backup #1.tar')).toBeVisible();
+      await expectFileBytes(path.join(documentsDirectory, 'backup #1.tar'), FILE_BYTES);
+    });
+
+    for (const size of ['tablet-landscape', 'phone'] as const) {
+      test(`a drag onto a folder uploads into it (${size})`, async ({ page }) => {
+        await page.setViewportSize(SCREEN_SIZES[size]);
+        writeFileSync(path.join(documentsDirectory, 'site.tar'), FILE_BYTES);
+        await connectSftp(page, 'web');
+        const folderRow = getFileRow(getServerPane(page), 'config');
+        await expect(folderRow).toBeVisible();
+
+        await dragRowOver(getFileRow(getDevicePane(page), 'site.tar'), folderRow);
+        await page.mouse.up();
+
+        await expect(page.getByText('1 done')).toBeVisible();
+        await expectFileBytes(path.join(server.homeDirectory, 'config/site.tar'), FILE_BYTES);
+      });
+    }
+
+    test('Keep both leaves the existing file as it was', async ({ page }) => {
+      const existingPath = path.join(documentsDirectory, 'backup #1.tar');
+      writeFileSync(existingPath, 'existing');
+      await connectSftp(page, 'web');
+
+      await chooseFileAction(getServerPane(page), 'backup #1.tar', 'Download');
+      await pressSheetButton(page, 'Keep both');
+
+      await expectFileBytes(path.join(documentsDirectory, 'backup #1 2.tar'), FILE_BYTES);
+      expect(readFileSync(existingPath, 'utf8')).toBe('existing');
+    });
+  });
+
+  test('a transfer continues while another tab is shown', async ({ page, openApp, servers }) => {
+    const proxy = await servers.startTcpProxy({ target: server });
+    await openApp({
+      live: true,
+      path: '/hosts',
+      seed: (context) => storeServerHost(context, { ...server, port: proxy.port }),
+    });
+    await page.getByText('web', { exact: true }).click();
+    await getTerminal(page).waitForText('tester@web$');
+    await connectSftp(page, 'web');
+    await getFileRow(getServerPane(page), 'backup #1.tar').click();
+    proxy.stall();
+    await pressSheetButton(page, 'Download');
+    await expect(getTransferRow(page, 'backup #1.tar')).toBeVisible();
+
+    await page.getByRole('tab', { name: 'web, Connected' }).first().click();
+    proxy.resume();
+
+    await expect(page.getByText('web: 1 transfer finished')).toBeVisible();
+    await expectFileBytes(
+      path.join(await getDocumentsDirectory(page), 'backup #1.tar'),
+      FILE_BYTES,
+    );
+  });
+});
+
+test.describe('on stand-ins', () => {
+  const ADDRESS = '10.0.4.11';
+
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp({
+      path: '/hosts',
+      seed: (context) => storeTrustedHost(context, { id: 'web', address: ADDRESS }),
+    });
+    await connectSftp(page, 'web');
+  });
+
+  test('a directory of 20,000 entries mounts only the rows in view', async ({ page }) => {
+    await page.evaluate((address) => {
+      const tree = window.fairlead.services.ssh.getFileTree(address);
+      for (let index = 1; index <= 20_000; index += 1) {
+        tree.writeFile(`/srv/mail/message-${index}`, '');
+      }
+    }, ADDRESS);
+    const pane = getServerPane(page);
+    await goToPath(pane, '/srv/mail');
+    await expect(pane.getByText('20,000 items')).toBeVisible();
+
+    await getFileRow(pane, 'message-1').hover();
+    await page.mouse.wheel(0, 5_000_000);
+
+    await expect(getFileRow(pane, 'message-20000')).toBeVisible();
+    expect(await pane.getByLabel(/^message-/).count()).toBeLessThan(100);
+  });
+
+  test('dragging a selected row downloads the whole selection', async ({ page }) => {
+    const pane = getServerPane(page);
+    await goToPath(pane, '/srv/app');
+    await pane.getByRole('button', { name: 'Select' }).click();
+    await getFileRow(pane, 'config').click();
+    await getFileRow(pane, 'app.env').click();
+
+    await dragRowOver(getFileRow(pane, 'app.env'), getDevicePane(page));
+    await page.mouse.up();
+
+    await expect(getFileRow(getDevicePane(page), 'config')).toBeVisible();
+    await expect(getFileRow(getDevicePane(page), 'app.env')).toBeVisible();
+  });
+
+  test('a long press that does not move shows the folder’s menu', async ({ page }) => {
+    await goToPath(getServerPane(page), '/srv/app');
+    const row = getFileRow(getServerPane(page), 'logs');
+
+    await dragRowOver(row, row);
+    await page.mouse.up();
+
+    await expect(page.getByRole('dialog', { name: 'logs' })).toBeVisible();
+  });
+});

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { runInThisContext } from 'node:vm';
 
 import { getSession } from '@/sessions/connection/session-atoms';
 import { connectSession, removeSession } from '@/sessions/connection/session-lifecycle';
@@ -22,8 +23,15 @@ const readText = (path: string): string => readFileSync(path, 'utf8');
 function limitLocalFileSize(byteCount: number): void {
   const setLimit = (limit: string): void =>
     void execFileSync('prlimit', [`--pid=${process.pid}`, `--fsize=${limit}:`]);
+  // Jest exits on SIGXFSZ unless the real process object, not the sandbox's, has another listener.
+  const realProcess: NodeJS.Process = runInThisContext('process');
+  const ignoreSignal = (): void => {};
+  realProcess.on('SIGXFSZ', ignoreSignal);
   setLimit(String(byteCount));
-  stopAfterTest(() => setLimit('unlimited'));
+  stopAfterTest(() => {
+    setLimit('unlimited');
+    realProcess.off('SIGXFSZ', ignoreSignal);
+  });
 }
 
 /** Starts replacing the file `large`, which holds "old" at the destination. */

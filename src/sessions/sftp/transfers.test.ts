@@ -9,6 +9,7 @@ import {
   clearFinishedTransfers,
   getTransfersAtom,
   retryTransfer,
+  stopTransfers,
 } from './transfers';
 
 const SLOW_FILE = { size: 10_000 };
@@ -91,6 +92,17 @@ describe('the queue', () => {
     const states = (await sftp.waitForIdleQueue()).map(({ state }) => state);
     expect(states).toEqual(names.map(() => 'cancelled'));
     expect(local.listEntries(documents)).toEqual([]);
+  });
+
+  it('has removed an upload’s temporary file when stopTransfers resolves', async () => {
+    const { context, sftp, local, remote, documents } = await openFakeSftp(SLOW_LINK);
+    local.writeFile(`${documents}/file`, SLOW_FILE);
+    await sftp.enqueue('up', 'file');
+    await sftp.waitForProgress();
+
+    await stopTransfers(context, sftp.id);
+
+    expect(remote.listEntries('/work')).toEqual([]);
   });
 
   it('clears finished rows only', async () => {

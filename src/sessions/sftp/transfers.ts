@@ -1,8 +1,11 @@
 import { atom, type Atom } from 'jotai';
-import type { Transfer } from '@/domain/transfer';
+import { isTransferActive, type Transfer } from '@/domain/transfer';
 import type { AppContext } from '@/state/app-context';
 import { getSftpStates } from './sftp-state';
 import type { TransferQueue, TransferRequest } from './transfer-queue';
+
+/** A stalled link must not hold a closing tab open. */
+const STOP_TIMEOUT_MS = 2000;
 
 const noTransfersAtom = atom<readonly Transfer[]>([]);
 
@@ -33,6 +36,25 @@ export function cancelTransfer(context: AppContext, sessionId: string, transferI
 
 export function cancelAllTransfers(context: AppContext, sessionId: string): void {
   getQueue(context, sessionId)?.cancelAll();
+}
+
+/** Cancels everything, and waits for uploads to remove their temporary files from the server. */
+export function stopTransfers(context: AppContext, sessionId: string): Promise<void> {
+  const transfersAtom = getTransfersAtom(context, sessionId);
+  return new Promise((resolve) => {
+    const finish = (): void => {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    };
+    const timer = setTimeout(finish, STOP_TIMEOUT_MS);
+    const unsubscribe = context.store.sub(transfersAtom, () => {
+      if (!context.store.get(transfersAtom).some(isTransferActive)) {
+        finish();
+      }
+    });
+    cancelAllTransfers(context, sessionId);
+  });
 }
 
 /** Starts a failed or cancelled transfer over. */

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Dialogs } from '@/components/ui/dialogs';
 import { formatCount } from '@/domain/count-text';
 import { isTransferActive } from '@/domain/transfer';
-import { getTransfersAtom } from '@/sessions/sftp/transfers';
+import { getTransfersAtom, stopTransfers } from '@/sessions/sftp/transfers';
 import { tabsAtom } from '@/sessions/workspace/workspace-state';
 import { useAppContext, type AppContext } from '@/state/app-context';
 
@@ -30,14 +30,18 @@ export async function confirmCancelTransfers(
 ): Promise<boolean> {
   const transfers = context.store.get(getTransfersAtom(context, sessionId));
   const activeCount = transfers.filter(isTransferActive).length;
-  return (
-    activeCount === 0 ||
-    dialogs.confirm({
-      title: `Cancel ${formatCount(activeCount, 'transfer')}?`,
-      message: 'Closing this tab stops what is still being copied. Finished files are kept.',
-      confirmTitle: 'Cancel and close',
-      cancelTitle: 'Keep transferring',
-      isDestructive: true,
-    })
-  );
+  if (activeCount === 0) {
+    return true;
+  }
+  const isConfirmed = await dialogs.confirm({
+    title: `Cancel ${formatCount(activeCount, 'transfer')}?`,
+    message: 'Closing this tab stops what is still being copied. Finished files are kept.',
+    confirmTitle: 'Cancel and close',
+    cancelTitle: 'Keep transferring',
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    await stopTransfers(context, sessionId);
+  }
+  return isConfirmed;
 }

@@ -95,8 +95,9 @@ export class TestDesktop {
   }
 
   /** The fixture draws its white quadrant, and that quadrant's last pixel, last. */
-  waitForPicture({ width, height }: DesktopSize = LAYOUT): Promise<void> {
-    return this.readUntil(
+  async waitForPicture({ width, height }: DesktopSize = LAYOUT): Promise<void> {
+    await waitUntil(() => this.sizes.at(-1)?.width === width);
+    await this.readUntil(
       () =>
         this.width === width &&
         this.getColor(width - 1, height - 1) === 'ffffffff' &&

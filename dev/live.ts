@@ -1,4 +1,4 @@
-// `npm run dev:live [-- --port N]`: the dev entry on the real engine, with two SSH servers.
+// `npm run dev:live [-- --port N]`: the dev entry on the real engine, with SSH and RDP servers.
 
 import { once } from 'node:events';
 import path from 'node:path';
@@ -8,6 +8,7 @@ import { parseArgs } from 'node:util';
 import { startBridge } from './bridge/bridge-server';
 import { createNodeServices } from './bridge/node-services';
 import { spawnExpo } from './expo-cli';
+import type { RdpServer } from './servers/rdp-server';
 import { ServerGroup } from './servers/server-group';
 import type { SshServer } from './servers/ssh-server';
 import { TEST_LOGIN } from './servers/test-logins';
@@ -22,12 +23,16 @@ function formatServer(server: SshServer): string {
      keys     ${path.join(server.homeDirectory, '.ssh/authorized_keys')}`;
 }
 
-function printInstructions(url: string, sshServers: SshServer[]): void {
+function printInstructions(url: string, sshServers: SshServer[], rdpServer: RdpServer): void {
   console.log(`
 Open ${url}
 
 SSH servers (username ${TEST_LOGIN.username}, password ${TEST_LOGIN.password}):
 ${sshServers.map(formatServer).join('\n')}
+
+RDP server (the same username and password):
+     address ${rdpServer.address}, port ${rdpServer.port}
+     certificate ${rdpServer.getFingerprint()}
 
 To reach B through A, choose A as B's jump host.
 To sign in with a key, copy its public key in the app, paste it here and press Enter.
@@ -73,6 +78,7 @@ async function runLiveEnvironment(group: ServerGroup): Promise<void> {
     await group.startSshServer({ name: 'A' }),
     await group.startSshServer({ name: 'B' }),
   ];
+  const rdpServer = await group.startRdpServer();
   group.add(authorizePastedKeys(sshServers));
 
   const expo = spawnExpo(['start', '--port', port], ['ignore', 'inherit', 'inherit']);
@@ -87,7 +93,7 @@ async function runLiveEnvironment(group: ServerGroup): Promise<void> {
   }
 
   const query = new URLSearchParams({ scenario: 'fresh', ...bridge.searchParams });
-  printInstructions(`${origin}/?${query}`, sshServers);
+  printInstructions(`${origin}/?${query}`, sshServers, rdpServer);
   await Promise.race([stopSignal, expoExit]);
 }
 

@@ -1,5 +1,4 @@
 import { FitAddon } from '@xterm/addon-fit';
-import { WebglAddon } from '@xterm/addon-webgl';
 import type { ITheme, Terminal } from '@xterm/xterm';
 import type { PageColors } from '../../src/domain/terminal-messages';
 import { postToApp } from './bridge';
@@ -46,28 +45,6 @@ function createTheme({ background, foreground, cursor, ansi }: PageColors): IThe
   };
 }
 
-/** WebGL that is emulated on the CPU is slower than the DOM renderer. */
-function hasGpu(): boolean {
-  const canvas = document.createElement('canvas');
-  const context = canvas.getContext('webgl2', { failIfMajorPerformanceCaveat: true });
-  if (!context) {
-    return false;
-  }
-  const debugInfo = context.getExtension('WEBGL_debug_renderer_info');
-  const renderer = `${context.getParameter(debugInfo?.UNMASKED_RENDERER_WEBGL ?? context.RENDERER)}`;
-  context.getExtension('WEBGL_lose_context')?.loseContext();
-  return !/SwiftShader|llvmpipe/i.test(renderer);
-}
-
-/** Without a GPU, or after the system reclaims the context, xterm.js renders to the DOM. */
-function loadGpuRenderer(terminal: Terminal): void {
-  if (hasGpu()) {
-    const addon = new WebglAddon();
-    addon.onContextLoss(() => addon.dispose());
-    terminal.loadAddon(addon);
-  }
-}
-
 /** Owns the colours, the font size and the number of columns and rows. */
 export class Appearance {
   private readonly fitAddon = new FitAddon();
@@ -77,7 +54,6 @@ export class Appearance {
 
   constructor(private readonly terminal: Terminal) {
     terminal.loadAddon(this.fitAddon);
-    loadGpuRenderer(terminal);
     window.addEventListener('resize', () => {
       window.clearTimeout(this.fitTimer);
       this.fitTimer = window.setTimeout(() => this.fit(), FIT_DELAY_MS);
@@ -104,7 +80,7 @@ export class Appearance {
     this.fit();
   }
 
-  private fit(): void {
+  fit(): void {
     // A view without a layout yet would reflow the buffer to two columns.
     if (window.innerWidth === 0 || window.innerHeight === 0) {
       return;

@@ -8,6 +8,7 @@ import { postToApp } from './bridge';
 import { appendElement, clamp } from './dom';
 import { Finder } from './finder';
 import { GestureRecognizer } from './gestures';
+import { GpuRenderer } from './gpu-renderer';
 import { Grid, type Point } from './grid';
 import { InputField } from './input-field';
 import { Output } from './output';
@@ -46,6 +47,7 @@ export class TerminalPage {
   private readonly field: HTMLTextAreaElement;
   private readonly grid: Grid;
   private readonly appearance: Appearance;
+  private readonly gpuRenderer: GpuRenderer;
   private readonly output: Output;
   private readonly finder: Finder;
   private readonly scroller: Scroller;
@@ -58,6 +60,7 @@ export class TerminalPage {
     ({ terminal: this.terminal, field: this.field } = openTerminal());
     this.grid = new Grid(this.terminal);
     this.appearance = new Appearance(this.terminal);
+    this.gpuRenderer = new GpuRenderer(this.terminal, () => this.appearance.fit());
     this.output = new Output(this.terminal);
     this.finder = new Finder(this.terminal);
     this.scroller = new Scroller(this.terminal, this.grid);
@@ -113,12 +116,18 @@ export class TerminalPage {
   }
 
   private setState(isActive: boolean, isOpen: boolean): void {
-    this.isActive = isActive;
+    // A repeated `isActive: false` can predate the tap that has just focused this page.
+    const isDeactivated = this.isActive && !isActive;
     // iOS shows no keyboard for a field that gained focus while it was read-only.
-    if (!isActive || (isOpen && this.field.readOnly)) {
+    if (isDeactivated || (isOpen && this.field.readOnly)) {
       this.terminal.blur();
       this.selection.hideActions();
     }
+    if (isActive) {
+      this.gpuRenderer.enable();
+      this.appearance.fit();
+    }
+    this.isActive = isActive;
     this.field.readOnly = !isOpen;
   }
 

@@ -1,8 +1,26 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { resetTerminalModes } from '@/sessions/terminal/shell-driver';
 import { test } from './support/terminal-page';
 
 const CURSOR_POSITION_QUERY = '\x1b[6n';
+
+/** Runs in the page, and makes the browser's software WebGL pass for a GPU. */
+function reportHardwareGpu(): void {
+  const { getContext } = HTMLCanvasElement.prototype;
+  const { getParameter } = WebGL2RenderingContext.prototype;
+  Object.assign(HTMLCanvasElement.prototype, {
+    getContext(this: HTMLCanvasElement, contextType: string, options?: object) {
+      return getContext.call(this, contextType, {
+        ...options,
+        failIfMajorPerformanceCaveat: false,
+      });
+    },
+  });
+  WebGL2RenderingContext.prototype.getParameter = function (name) {
+    const value: unknown = getParameter.call(this, name);
+    return typeof value === 'string' ? value.replace(/SwiftShader|llvmpipe/gi, 'GPU') : value;
+  };
+}
 
 test.describe('rendering', () => {
   test('draws true colour', async ({ harness, page }) => {
@@ -68,6 +86,44 @@ test.describe('isolation', () => {
     await harness.print('');
     const request = page.evaluate((url) => fetch(url, { mode: 'no-cors' }), baseURL ?? '');
     await expect(request).rejects.toThrow('Failed to fetch');
+  });
+});
+
+test.describe('the WebGL renderer', () => {
+  const getCanvas = (page: Page) => page.locator('.xterm-screen > canvas:not([class])');
+
+  async function loseContext(page: Page): Promise<void> {
+    await getCanvas(page).evaluate((canvas: HTMLCanvasElement) =>
+      canvas.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext(),
+    );
+    await expect(getCanvas(page)).toHaveCount(0);
+  }
+
+  test.beforeEach(async ({ harness, page }) => {
+    await page.addInitScript(reportHardwareGpu);
+    await harness.load();
+    await harness.print('text');
+  });
+
+  test('replaces the DOM renderer on a device with a GPU', async ({ page }) => {
+    await expect(getCanvas(page)).toBeVisible();
+    await expect(page.locator('.xterm-rows')).toHaveCount(0);
+  });
+
+  test('falls back to the DOM when its context is lost', async ({ page }) => {
+    await loseContext(page);
+    await expect(page.locator('.xterm-rows')).toContainText('text');
+  });
+
+  test('leaves no column outside the page after the fallback', async ({ page }) => {
+    await loseContext(page);
+    await expect(page.locator('.xterm-screen')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('returns when the pane is next activated', async ({ harness, page }) => {
+    await loseContext(page);
+    await harness.post({ type: 'setState', isActive: true, isOpen: true });
+    await expect(getCanvas(page)).toBeVisible();
   });
 });
 

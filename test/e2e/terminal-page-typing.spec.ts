@@ -153,3 +153,16 @@ test.describe('a hardware keyboard', () => {
     expect(await harness.readSentText()).toBe('ls');
   });
 });
+
+test('a tap keeps the focus when the app repeats that the page is inactive', async ({
+  harness,
+  device,
+  page,
+}) => {
+  await harness.post({ type: 'setState', isActive: false, isOpen: true });
+  await device.tap({ x: 100, y: 100 });
+  await harness.waitForMessage('focused');
+  await harness.post({ type: 'setState', isActive: false, isOpen: true });
+  await page.keyboard.type('ls');
+  expect(await harness.readSentText()).toBe('ls');
+});

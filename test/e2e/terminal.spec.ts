@@ -243,6 +243,20 @@ test('a character split across packets renders whole', async ({ openShell }) => 
   await terminal.waitForText(/^<日>$/m);
 });
 
+test('a full-screen program redraws in a replaced page', async ({ page, server, openShell }) => {
+  server.runScript(
+    String.raw`echo "trap 'echo redrawn at \$(stty size)' WINCH; printf '\e[?1049hready\n'; while :; do sleep 0.1; done" > full-screen.sh`,
+  );
+  const terminal = await openShell();
+  const { rows, columns } = await readSize(terminal);
+  await terminal.run('bash full-screen.sh');
+  await terminal.waitForText(/^ready$/m);
+
+  await getTerminals(page).evaluate((iframe: HTMLIFrameElement) => (iframe.srcdoc += ' '));
+
+  await terminal.waitForText(new RegExp(`ready\n[^]*redrawn at ${rows} ${columns}$`));
+});
+
 test('the tmux preset resumes the same shell after a dropped link', async ({
   page,
   server,

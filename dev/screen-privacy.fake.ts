@@ -3,6 +3,7 @@ import type { ScreenPrivacy } from '@/services/screen-privacy';
 export class FakeScreenPrivacy implements ScreenPrivacy {
   isCoverEnabled = false;
   dismissalCount = 0;
+  private readonly tickListeners = new Set<() => void>();
 
   setCoverEnabled(isEnabled: boolean): void {
     this.isCoverEnabled = isEnabled;
@@ -10,5 +11,14 @@ export class FakeScreenPrivacy implements ScreenPrivacy {
 
   dismissSystemViews(): void {
     this.dismissalCount += 1;
+  }
+
+  addBackgroundTickListener(listener: () => void): () => void {
+    this.tickListeners.add(listener);
+    return () => this.tickListeners.delete(listener);
+  }
+
+  emitBackgroundTick(): void {
+    this.tickListeners.forEach((listener) => listener());
   }
 }

@@ -61,7 +61,9 @@ export async function runWithLockGrace<Result>(
 
 /** Locks the app when the delay passes. Returns the function that stops watching. */
 export function watchInactivity(context: AppContext): () => void {
-  const timer = setInterval(() => lockIfDue(context), CHECK_INTERVAL_MS);
+  const checkLock = (): void => lockIfDue(context);
+  const timer = setInterval(checkLock, CHECK_INTERVAL_MS);
+  const removeTickListener = context.services.screenPrivacy.addBackgroundTickListener(checkLock);
   // Timers pause in the background. `inactive` is not leaving: Face ID itself causes it.
   const removeListener = context.services.appLifecycle.addPhaseListener((phase) => {
     if (phase === 'background') {
@@ -74,6 +76,7 @@ export function watchInactivity(context: AppContext): () => void {
   });
   return () => {
     clearInterval(timer);
+    removeTickListener();
     removeListener();
   };
 }

@@ -185,6 +185,15 @@ describe('runWithLockGrace', () => {
     expect(isLocked(context)).toBe(true);
   });
 
+  it('locks behind an open sheet while timers are paused', async () => {
+    const context = await createContextWithLock(0);
+    void runWithLockGrace(context, () => new Promise(() => undefined));
+    context.services.appLifecycle.setPhase('background');
+    context.services.clock.advanceTime(61_000);
+    context.services.screenPrivacy.emitBackgroundTick();
+    expect(isLocked(context)).toBe(true);
+  });
+
   it('locks when the sheet closes and the app stays in the background', async () => {
     const context = await createContextWithLock(0);
     await runWithLockGrace(context, async () =>

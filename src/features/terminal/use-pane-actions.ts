@@ -10,6 +10,7 @@ import {
   selectAll,
 } from '@/sessions/terminal/terminal-commands';
 import { useAppContext } from '@/state/app-context';
+import { isLockedAtom } from '@/state/lock/lock-record';
 import { settingsAtom, updateSettings } from '@/state/settings';
 
 const DEFAULT_FONT_SIZE = createDefaultSettings('dark').terminalFontSize;
@@ -78,7 +79,7 @@ export function usePaneActions(
   function handleMessage(message: PageMessage): void {
     if (message.type === 'focused') {
       onFocus();
-    } else if (message.type === 'shortcut') {
+    } else if (message.type === 'shortcut' && !context.store.get(isLockedAtom)) {
       runShortcut(message.shortcut);
     } else if (message.type === 'pinched') {
       setFontSize(message.fontSize);

@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 import { encodeInput, type KeyModifiers, type TerminalInput } from '@/domain/key-encoding';
 import type { AppContext } from '@/state/app-context';
+import { isLockedAtom } from '@/state/lock/lock-record';
 import { applyStickyModifiers } from './sticky-modifiers';
 import { getInputModes, getTerminal, postToPage } from './terminal-state';
 
@@ -22,9 +23,12 @@ function writeInput(context: AppContext, sessionId: string, input: TerminalInput
   terminal?.shell?.writeInput(encodeInput(input, getInputModes(terminal)));
 }
 
-/** The one path of user input. Input for a session that is not open is discarded, never queued. */
+/**
+ * The one path of user input. Input is discarded, never queued, if the session is not open or the
+ * app is locked: a page behind the lock screen can still hold the keyboard focus.
+ */
 export function submitInput(context: AppContext, sessionId: string, input: TerminalInput): void {
-  if (!getTerminal(context, sessionId)?.shell) {
+  if (!getTerminal(context, sessionId)?.shell || context.store.get(isLockedAtom)) {
     return;
   }
   const modifiedInput = applyStickyModifiers(context, input);

@@ -2,6 +2,8 @@ import type { Host } from '@/domain/host';
 import type { PageMessage } from '@/domain/terminal-messages';
 import { getSession } from '@/sessions/connection/session-atoms';
 import { connectSession, removeSession } from '@/sessions/connection/session-lifecycle';
+import { lockApp } from '@/state/lock/inactivity';
+import { setPasscode } from '@/state/lock/passcode';
 import { storeTrustedHost } from '../../../test/support/fake-hosts';
 import { createTestContext } from '../../../test/support/test-context';
 import { attachPage, handlePageMessage, takeCopyRequest } from './page-connection';
@@ -66,6 +68,15 @@ describe('a terminal session', () => {
     expect(JSON.parse(page.postMessage.mock.calls[0][0])).toMatchObject({
       data: btoa('Authorised\r\nuse only\r\n'),
     });
+  });
+
+  it('discards input while the app is locked', async () => {
+    const { context, getShell, receive } = await openSession();
+    jest.useRealTimers();
+    await setPasscode(context, '135790');
+    lockApp(context);
+    receive({ type: 'input', input: { kind: 'text', text: 'reboot' } });
+    expect(getShell()?.receivedText).toBe('');
   });
 
   it('releases its state when it is removed', async () => {

@@ -4,9 +4,12 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import type { AppMessage } from '@/domain/terminal-messages';
 import { ReplayBuffer } from './replay-buffer';
 
-/** With these limits the page always has data to parse, and little is left to draw after Ctrl+C. */
-export const MAX_MESSAGE_BYTES = 64 * 1024;
-export const MAX_MESSAGES_IN_FLIGHT = 6;
+/**
+ * The product of these limits equals the engine's limit of unacknowledged bytes. Larger messages
+ * cost fewer frames in a flood, but the page handles no key while it parses one.
+ */
+export const MAX_MESSAGE_BYTES = 128 * 1024;
+export const MAX_MESSAGES_IN_FLIGHT = 3;
 
 type ParsedCallback = (byteCount: number) => void;
 

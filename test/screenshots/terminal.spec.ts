@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { DeviceInput } from '../e2e/support/device-input';
 import { expect, test } from '../e2e/support/fixtures';
 import { getTerminal, getTerminals } from '../e2e/support/terminal';
-import { getBox } from '../e2e/support/workspace';
+import { getBox, splitActivePane } from '../e2e/support/workspace';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { capture } from './support/capture';
 
@@ -39,6 +39,16 @@ test('selection and find', async ({ page }) => {
   await page.getByRole('searchbox', { name: 'Find in terminal' }).fill('nginx');
   await expect(page.getByText(/^\d+ of \d+$/)).toBeVisible();
   await capture(page, 'terminal-find');
+});
+
+test('find in a narrow pane', async ({ page }) => {
+  await splitActivePane(page, 'vertically');
+  const terminal = getTerminal(page, 1);
+  await terminal.run('systemctl status nginx');
+  await terminal.press('Meta+f');
+  await page.getByRole('searchbox', { name: 'Find in terminal' }).fill('nginx');
+  await expect(page.getByText(/^\d+ of \d+$/)).toBeVisible();
+  await capture(page, 'terminal-find-split');
 });
 
 test('confirmations', async ({ page }) => {

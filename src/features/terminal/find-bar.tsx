@@ -41,7 +41,7 @@ export function FindBar({
   useBackHandler(onClose, isActive);
 
   return (
-    <View className="ml-1 mr-2 mt-2 flex-row items-center rounded-button border border-border bg-card pl-3">
+    <View className="ml-1 mr-2 mt-2 flex-row flex-wrap items-center rounded-button border border-border bg-card pl-3">
       <Search size={16} color={colors.muted} />
       <Input
         role="searchbox"
@@ -51,7 +51,7 @@ export function FindBar({
         returnKeyType="search"
         submitBehavior="submit"
         blurOnSubmit={false}
-        className="mx-2 min-h-11 min-w-0 flex-1"
+        className="mx-2 min-h-11 w-24 grow"
         value={query}
         onFocus={onFocus}
         onChangeText={(text) => {
@@ -61,24 +61,33 @@ export function FindBar({
         onSubmitEditing={() => onFind(query, 'older')}
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
       />
-      {shownResult && (
-        <Text variant="caption" tone="muted" aria-live="polite" className="mr-1">
-          {formatResult(shownResult)}
-        </Text>
-      )}
-      <IconButton
-        label="Previous match"
-        icon={ChevronUp}
-        disabled={!hasMatches}
-        onPress={() => onFind(query, 'older')}
-      />
-      <IconButton
-        label="Next match"
-        icon={ChevronDown}
-        disabled={!hasMatches}
-        onPress={() => onFind(query, 'newer')}
-      />
-      <IconButton label="Close find" icon={X} iconSize={18} onPress={onClose} />
+      {/* In a narrow pane this group wraps, so that the field keeps its width. */}
+      <View className="ml-auto shrink flex-row items-center">
+        {shownResult && (
+          <Text
+            variant="caption"
+            tone="muted"
+            aria-live="polite"
+            numberOfLines={1}
+            className="mr-1 shrink"
+          >
+            {formatResult(shownResult)}
+          </Text>
+        )}
+        <IconButton
+          label="Previous match"
+          icon={ChevronUp}
+          disabled={!hasMatches}
+          onPress={() => onFind(query, 'older')}
+        />
+        <IconButton
+          label="Next match"
+          icon={ChevronDown}
+          disabled={!hasMatches}
+          onPress={() => onFind(query, 'newer')}
+        />
+        <IconButton label="Close find" icon={X} iconSize={18} onPress={onClose} />
+      </View>
     </View>
   );
 }

@@ -193,5 +193,8 @@ test('a desktop opens through an SSH jump host', async ({ page, openApp, servers
   await pressButton(page, 'Trust');
 
   await expectPicture(page);
-  expect(bastion.listForwardedTargets().join()).toContain(String(server.port));
+  expect(bastion.listForwardedTargets()).toContainEqual({
+    address: server.address,
+    port: server.port,
+  });
 });

@@ -97,7 +97,7 @@ test.describe('against OpenSSH', () => {
     await openApp({
       live: true,
       path: '/hosts',
-      seed: (context) => storeServerHost(context, { ...server, port: proxy.port }),
+      seed: (context) => storeServerHost(context, server, { port: proxy.port }),
     });
     await page.getByText('web', { exact: true }).click();
     await getTerminal(page).waitForText('tester@web$');

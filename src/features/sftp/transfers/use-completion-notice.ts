@@ -12,13 +12,14 @@ export function useCompletionNotice(
 ): void {
   const toast = useToast();
   const { haptics } = useServices();
+  const { done, failed } = summary;
   const isBusy = summary.queued + summary.running > 0;
   // Transfers of earlier batches stay in the queue, and must not be announced again.
-  const idleSummaryRef = useRef(summary);
+  const announcedRef = useRef({ done, failed });
 
   const announceCompletion = useEffectEvent(() => {
-    const failedCount = summary.failed - idleSummaryRef.current.failed;
-    const doneCount = summary.done - idleSummaryRef.current.done;
+    const failedCount = failed - announcedRef.current.failed;
+    const doneCount = done - announcedRef.current.done;
     if (failedCount > 0 || doneCount > 0) {
       haptics.playEffect(failedCount > 0 ? 'error' : 'success');
     }
@@ -30,9 +31,16 @@ export function useCompletionNotice(
   });
 
   useEffect(() => {
-    if (!isBusy) {
+    if (isBusy) {
+      // Retry and Clear finished remove transfers that were announced.
+      const announced = announcedRef.current;
+      announcedRef.current = {
+        done: Math.min(announced.done, done),
+        failed: Math.min(announced.failed, failed),
+      };
+    } else {
       announceCompletion();
-      idleSummaryRef.current = summary;
+      announcedRef.current = { done, failed };
     }
-  }, [isBusy, summary]);
+  }, [isBusy, done, failed]);
 }

@@ -42,50 +42,53 @@ export function FileList({ browser, columns, menus, drag }: FileListProps): Reac
   useEffect(() => () => geometry.updatePane(side, { listHeight: 0 }), [geometry, side]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        className="flex-1"
-        onLayout={({ nativeEvent: { layout } }) => {
-          setHeight(layout.height);
-          geometry.updatePane(side, { listTop: layout.y, listHeight: layout.height });
-        }}
-      >
-        <FlashList
-          ref={listRef}
-          data={browser.visibleEntries}
-          keyExtractor={(entry) => entry.name}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          onScroll={({ nativeEvent }) =>
-            geometry.updatePane(side, { scrollOffset: nativeEvent.contentOffset.y })
-          }
-          refreshControl={
-            <RefreshControl
-              refreshing={browser.isRefreshing}
-              tintColor={colors.muted}
-              colors={[colors.primary]}
-              progressBackgroundColor={colors.raised}
-              onRefresh={browser.refresh}
-            />
-          }
-          ListEmptyComponent={
-            <View style={{ minHeight: height }}>
-              <ListingState browser={browser} isLow={height < FULL_STATE_HEIGHT} />
-            </View>
-          }
-          renderItem={({ item }) => (
-            <FileRow
-              entry={item}
-              columns={columns}
-              isSelected={selectedNames?.has(item.name)}
-              isHighlighted={isEntryHighlighted(drag.state, side, item.name)}
-              onPress={() => (selectedNames ? browser.toggleSelected(item) : menus.openEntry(item))}
-            />
-          )}
-        />
-      </View>
-    </GestureDetector>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => {
+        setHeight(layout.height);
+        geometry.updatePane(side, { listTop: layout.y, listHeight: layout.height });
+      }}
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className="flex-1">
+          <FlashList
+            ref={listRef}
+            data={browser.visibleEntries}
+            keyExtractor={(entry) => entry.name}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            onScroll={({ nativeEvent }) =>
+              geometry.updatePane(side, { scrollOffset: nativeEvent.contentOffset.y })
+            }
+            refreshControl={
+              <RefreshControl
+                refreshing={browser.isRefreshing}
+                tintColor={colors.muted}
+                colors={[colors.primary]}
+                progressBackgroundColor={colors.raised}
+                onRefresh={browser.refresh}
+              />
+            }
+            ListEmptyComponent={
+              <View style={{ minHeight: height }}>
+                <ListingState browser={browser} isLow={height < FULL_STATE_HEIGHT} />
+              </View>
+            }
+            renderItem={({ item }) => (
+              <FileRow
+                entry={item}
+                columns={columns}
+                isSelected={selectedNames?.has(item.name)}
+                isHighlighted={isEntryHighlighted(drag.state, side, item.name)}
+                onPress={() =>
+                  selectedNames ? browser.toggleSelected(item) : menus.openEntry(item)
+                }
+              />
+            )}
+          />
+        </View>
+      </GestureDetector>
+    </View>
   );
 }

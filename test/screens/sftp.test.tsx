@@ -30,8 +30,17 @@ async function renderSftp(serverConfig: Partial<FakeServerConfig> = {}) {
   return { ...services, serverTree: services.ssh.getFileTree(ADDRESS) };
 }
 
+let stopDownload: (() => void) | null = null;
+
+// A running download would keep its timer, and with it Jest, alive.
+afterEach(() => {
+  stopDownload?.();
+  stopDownload = null;
+});
+
 async function startSlowDownload(): Promise<void> {
-  await renderSftp({ transferBytesPerSecond: 1 });
+  const { ssh } = await renderSftp({ transferBytesPerSecond: 1 });
+  stopDownload = () => ssh.dropNetwork();
   await pressButton(/^notes\.txt, /);
   await pressButton(/^Download/);
   await screen.findByText('1 running');
@@ -72,6 +81,7 @@ describe('SFTP', () => {
     await screen.findByText('Delete 2 items?');
     await pressButton('Delete');
 
+    await screen.findByText('Deleted 2 items');
     await waitFor(() => expect(screen.queryByText(/^(scripts|notes\.txt)$/)).toBeNull());
     expect(screen.getByText('backups')).toBeOnTheScreen();
   });

@@ -39,8 +39,10 @@ export function FileRow(props: FileRowProps): ReactElement {
       onPress={onPress}
       onLongPress={ignoreLongPress}
       className={mergeClasses(
-        'flex-row items-center px-4 active:bg-foreground/10',
-        isSelected || isHighlighted ? 'bg-primary/10' : 'bg-transparent',
+        'flex-row items-center px-4',
+        isSelected || isHighlighted
+          ? 'bg-primary/10 active:bg-primary/15'
+          : 'bg-transparent active:bg-foreground/10',
       )}
       style={{ height: columns.rowHeight }}
     >

@@ -25,7 +25,9 @@ export interface DirectoryListing {
   listing: Listing | null;
   isRefreshing: boolean;
   openDirectory: (path: string) => void;
+  /** Shows the refresh indicator until the listing is complete. */
   refresh: () => void;
+  refreshSilently: () => void;
 }
 
 /** The current directory of one side, which starts as the home directory, and its entries. */
@@ -80,6 +82,7 @@ export function useDirectoryListing(source: ListingSource): DirectoryListing {
     listing: listing?.directory === directory ? listing : null,
     isRefreshing: isRefreshing && isAvailable,
     openDirectory: setDirectory,
+    refreshSilently: () => watcherRef.current?.refresh(),
     refresh: () => {
       setIsRefreshing(true);
       watcherRef.current?.refresh();

@@ -90,6 +90,8 @@ export function useFileCommands(browser: FileBrowser): FileCommands {
       browser.selectEntries(null);
       toast.showSuccess(texts.success);
     } finally {
+      // Change notifications are throttled, and would leave deleted rows for up to a second.
+      browser.refreshSilently();
       setTask((current) => (current?.controller === controller ? null : current));
     }
   }

@@ -77,7 +77,7 @@ export const TransferRow = memo(function TransferRow(props: TransferRowProps): R
           {formatTransferStatus(transfer)}
         </Text>
       </View>
-      <View className="min-w-11">
+      <View className={isWide ? 'min-w-16 items-end' : 'min-w-11'}>
         <TransferAction sessionId={sessionId} transfer={transfer} />
       </View>
     </View>

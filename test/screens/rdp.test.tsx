@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { PADDING } from '@/domain/edit-tracker';
 import { SCANCODES } from '@/domain/scancodes';
 import { updateSettings } from '@/state/settings';
@@ -6,7 +6,7 @@ import { storePinnedHost } from '../support/desktop-sessions';
 import { renderApp } from '../support/render-app';
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 /** Opens a desktop from Quick Access on Home. */

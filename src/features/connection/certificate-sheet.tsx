@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text, type TextTone } from '@/components/ui/text';
+import { useLayout } from '@/components/ui/use-layout';
 import { getHostName } from '@/domain/host';
 import type { RdpCertPin } from '@/domain/trust-records';
 import type { RdpCertificate } from '@/services/rdp-client';
@@ -29,9 +30,10 @@ function formatDate(timestamp: string): string {
   return dayjs(timestamp).format('D MMM YYYY');
 }
 
-/** Breaks after every 11th byte, which fits a phone, so that two fingerprints line up. */
-function wrapFingerprint(fingerprint: string): string {
-  return fingerprint.replace(/(?:\w\w:){11}/g, '$&\n');
+/** Breaks lines between bytes, 11 on a phone and 16 otherwise, so that two fingerprints line up. */
+function WrappedFingerprintRow(props: ComponentProps<typeof FingerprintRow>): ReactElement {
+  const linePattern = useLayout().isCompact ? /(?:\w\w:){11}/g : /(?:\w\w:){16}/g;
+  return <FingerprintRow {...props} fingerprint={props.fingerprint.replace(linePattern, '$&\n')} />;
 }
 
 export function CertificateSheet(props: CertificateSheetProps): ReactElement {
@@ -57,8 +59,7 @@ function FirstUseSheet({
       onClose={onCancel}
     >
       <Text tone="muted">
-        Check that the fingerprint matches the one this server’s administrator gave you. Fairlead
-        pins it, and warns you if it changes.
+        Check that the fingerprint matches the one this server’s administrator gave you.
       </Text>
       {hasOtherPin && (
         <Notice
@@ -68,9 +69,9 @@ function FirstUseSheet({
       )}
       <Card>
         <CertificateDetails certificate={certificate} />
-        <FingerprintRow
+        <WrappedFingerprintRow
           label="SHA-256 fingerprint"
-          fingerprint={wrapFingerprint(certificate.fingerprintSha256)}
+          fingerprint={certificate.fingerprintSha256}
         />
       </Card>
       <ButtonRow>
@@ -101,14 +102,14 @@ function ChangedCertificateSheet({
       />
       <Card>
         <CertificateDetails certificate={certificate} />
-        <FingerprintRow
+        <WrappedFingerprintRow
           label="New · SHA-256"
-          fingerprint={wrapFingerprint(certificate.fingerprintSha256)}
+          fingerprint={certificate.fingerprintSha256}
           tone="destructive"
         />
-        <FingerprintRow
+        <WrappedFingerprintRow
           label={`Pinned ${formatDate(stored.addedAt)} · SHA-256`}
-          fingerprint={wrapFingerprint(stored.fingerprintSha256)}
+          fingerprint={stored.fingerprintSha256}
         />
       </Card>
       <View className="gap-3">
@@ -122,14 +123,17 @@ function ChangedCertificateSheet({
 function CertificateDetails({ certificate }: { certificate: RdpCertificate }): ReactElement {
   const { subject, issuer, validFrom, validTo } = certificate;
   const dates = `${formatDate(validFrom)} to ${formatDate(validTo)}`;
+  const { isShort } = useLayout();
   const isExpired = dayjs().isAfter(validTo);
   return (
     <View className="gap-1.5 px-4 py-3">
       <DetailLine label="Subject" value={sanitizeServerText(subject)} />
-      <DetailLine
-        label="Issuer"
-        value={issuer === subject ? 'Self-signed' : sanitizeServerText(issuer)}
-      />
+      {!isShort && (
+        <DetailLine
+          label="Issuer"
+          value={issuer === subject ? 'Self-signed' : sanitizeServerText(issuer)}
+        />
+      )}
       <DetailLine
         label="Valid"
         value={isExpired ? `${dates} (expired)` : dates}

@@ -59,7 +59,10 @@ export function DesktopPane({
   const hasPicture = isOpen || (session?.state === 'closed' && session.hasOpened);
 
   return (
-    <View collapsable={false} className={hasPicture ? 'flex-1 bg-black' : 'flex-1 bg-inset'}>
+    <View
+      collapsable={false}
+      className={hasPicture && isFullScreen ? 'flex-1 bg-black' : 'flex-1 bg-inset'}
+    >
       {isInFront && <StatusBar hidden />}
       <View collapsable={false} style={safeAreaStyle}>
         {framebufferId !== null && (

@@ -23,12 +23,8 @@ export function IframeTerminalPage({ ref, onMessage }: TerminalPageViewProps): R
     ref,
     () => ({
       postMessage: (message) => iframeRef.current?.contentWindow?.postMessage(message, '*'),
-      focus() {
-        // Focusing the iframe again would blur the field inside it.
-        if (document.activeElement !== iframeRef.current) {
-          iframeRef.current?.focus({ preventScroll: true });
-        }
-      },
+      // Like a WebView's requestFocus, this keeps the page's focused field. iframe.focus() blurs it.
+      focus: () => iframeRef.current?.contentWindow?.focus(),
       raiseKeyboard: () => undefined,
     }),
     [],

@@ -2,7 +2,10 @@ import type { Ref } from 'react';
 
 export interface TerminalPageHandle {
   postMessage(message: string): void;
-  /** Gives the native view keyboard focus, which a script in the page cannot do. */
+  /**
+   * Gives the native view keyboard focus, which a script in the page cannot do. It must not blur the
+   * page's focused field: after a tap activates a pane, it is called while the user already types.
+   */
   focus(): void;
   /** Raises the system keyboard for the page's focused field, where focus alone does not. */
   raiseKeyboard(): void;

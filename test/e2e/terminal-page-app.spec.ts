@@ -4,7 +4,7 @@ import { storeTrustedHost } from '../support/fake-hosts';
 import { DeviceInput } from './support/device-input';
 import { expect, test } from './support/fixtures';
 import { getTerminal, getTerminals } from './support/terminal';
-import { getBox } from './support/workspace';
+import { getBox, splitActivePane } from './support/workspace';
 
 async function openHost(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^web/ }).click();
@@ -95,6 +95,20 @@ test.describe('the pane', () => {
     expect(await readOpenedUrls()).toEqual([]);
     await page.getByRole('button', { name: 'Open link' }).click();
     await expect.poll(readOpenedUrls).toEqual(['https://example.com/docs']);
+  });
+
+  test('receives every key typed straight after a tap activates it', async ({ page }) => {
+    await splitActivePane(page, 'vertically');
+    await expect(getTerminal(page, 1).frame.getByRole('textbox')).toBeFocused();
+    await getTerminal(page, 1).waitForText('$');
+
+    for (const index of [0, 1, 0, 1]) {
+      await getTerminals(page).nth(index).tap();
+      await page.keyboard.type('abcdefghij');
+    }
+
+    await getTerminal(page, 0).waitForText(/ (abcdefghij){2}$/);
+    await getTerminal(page, 1).waitForText(/ (abcdefghij){2}$/);
   });
 
   test('returns the focus to the terminal when find closes', async ({ page }) => {

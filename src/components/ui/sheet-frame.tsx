@@ -14,6 +14,8 @@ const FADE_OUT = FadeOut.duration(MOTION_DURATION_MS);
 const SLIDE_IN = SlideInDown.duration(MOTION_DURATION_MS);
 const SLIDE_OUT = SlideOutDown.duration(MOTION_DURATION_MS);
 const MAX_WIDTHS = { prompt: 480, editor: 600 };
+/** In a short window a wider sheet wraps fewer lines, which keeps its buttons in view. */
+const SHORT_WINDOW_MAX_WIDTH = 700;
 const EDITOR_MAX_HEIGHT = 860;
 
 interface SheetFrameProps {
@@ -65,6 +67,7 @@ function SheetPanel({
   const isTopSheet = useIsTopSheet();
   useBackHandler(onClose);
 
+  const maxWidth = isShort ? SHORT_WINDOW_MAX_WIDTH : MAX_WIDTHS[variant];
   const margin = isShort ? 8 : 24;
   const areaStyle: ViewStyle = isCompact
     ? { justifyContent: 'flex-end', paddingTop: insets.top + 8 }
@@ -75,7 +78,7 @@ function SheetPanel({
       };
   const panelStyle: ViewStyle = {
     width: '100%',
-    maxWidth: isCompact ? undefined : MAX_WIDTHS[variant],
+    maxWidth: isCompact ? undefined : maxWidth,
     maxHeight: isCompact ? undefined : EDITOR_MAX_HEIGHT,
     flexShrink: 1,
     flexGrow: variant === 'editor' ? 1 : 0,

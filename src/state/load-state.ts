@@ -10,6 +10,7 @@ import { customImageCollection, deleteUnusedImages } from './custom-images';
 import { lockRecord } from './lock/lock-record';
 import { deleteOrphanedSecrets, isSecretRef } from './secrets';
 import { initializeSettings, settingsRecord } from './settings';
+import { snippetCollection } from './snippets';
 import { getStorageKey, type Collection, type StoreName } from './storage/collection';
 import { loadCollections } from './storage/load-collections';
 import { getStore } from './storage/stores';
@@ -22,6 +23,7 @@ const COLLECTIONS: readonly Collection[] = [
   knownHostCollection,
   rdpCertPinCollection,
   customImageCollection,
+  snippetCollection,
   settingsRecord.collection,
   lockRecord.collection,
 ];

@@ -37,6 +37,7 @@ async function expectRoundTrip(live: LiveSftp, files: Record<string, Buffer>): P
   const { sftp, getLocalPath, getRemotePath } = live;
   const names = Object.keys(files);
   const expectedHashes = Object.values(files).map(hashBytes);
+  expect(live.session.failure).toBeNull();
   live.writeLocalFiles(files);
 
   const uploads = await sftp.transfer('up', ...names);

@@ -1,7 +1,8 @@
-import { openFakeSftp } from '../../../test/support/fake-sftp';
+import { openFakeSftp, SLOW_LINK } from '../../../test/support/fake-sftp';
 import { getStates } from '../../../test/support/sftp-sessions';
 import { removeSession } from '../connection/session-lifecycle';
 import { conflictPrompts } from './transfer-prompts';
+import { cancelTransfer, retryTransfer } from './transfers';
 
 /** Each name holds "new" on the server and "old" on the device. */
 async function startConflictingDownloads(...names: string[]) {
@@ -61,6 +62,28 @@ describe('a name conflict', () => {
     expect((await sftp.waitForConflictPrompt()).request.name).toBe('index.html');
   });
 
+  it('still asks about files after discarding all .part files', async () => {
+    const { sftp, local, remote, documents } = await openFakeSftp();
+    ['a', 'b'].forEach((name) => remote.writeFile(`/work/${name}`, 'new'));
+    ['a.part', 'b'].forEach((name) => local.writeFile(`${documents}/${name}`, 'old'));
+    await sftp.enqueue('down', 'a', 'b');
+
+    expect((await sftp.answerConflict('replace', true)).isPartFile).toBe(true);
+
+    expect((await sftp.waitForConflictPrompt()).request.name).toBe('b');
+  });
+
+  it('asks again when a transfer is retried after skipping all', async () => {
+    const { context, sftp } = await startConflictingDownloads('a', 'b');
+    await sftp.answerConflict('skip', true);
+    await sftp.waitForIdleQueue();
+    const { id } = await sftp.waitForTransfer(({ name }) => name === 'b');
+
+    retryTransfer(context, sftp.id, id);
+
+    expect((await sftp.waitForConflictPrompt()).request.name).toBe('b');
+  });
+
   it('cancels the rest of the batch when dismissed', async () => {
     const { sftp } = await startConflictingDownloads('a', 'b');
 
@@ -90,6 +113,20 @@ describe('a name conflict', () => {
     expect(local.readText(`${documents}/dump.part`)).toBe('unrelated');
   });
 
+  it('includes a .part file that appears in a new directory while the queue runs', async () => {
+    const setup = await openFakeSftp({ ...SLOW_LINK, maxSessions: 1 });
+    const { context, sftp, local, remote, documents } = setup;
+    ['a', 'b'].forEach((name) => remote.writeFile(`/work/tree/${name}`, { size: 10_000 }));
+    await sftp.enqueue('down', 'tree');
+    const { id } = await sftp.waitForProgress();
+
+    local.writeFile(`${documents}/tree/b.part`, 'unrelated');
+    cancelTransfer(context, sftp.id, id);
+
+    const { request } = await sftp.waitForConflictPrompt();
+    expect(request).toMatchObject({ name: 'b', isPartFile: true });
+  });
+
   it('offers no Replace for a file against a directory', async () => {
     const { sftp, local, remote, documents } = await openFakeSftp();
     remote.writeFile('/work/name', 'new');
@@ -109,6 +146,30 @@ describe('a name conflict', () => {
 
     const { request } = await sftp.waitForConflictPrompt();
     expect(request).toMatchObject({ isPartFile: false, existing: { size: 10_000 } });
+  });
+});
+
+// The fake trees tell such names apart, so these tests check the order of writes and the prompts.
+describe.each([
+  ['case', 'Notes', 'notes'],
+  ['Unicode normalization', 'caf\u00e9', 'cafe\u0301'],
+])('two names that differ only in %s', (_difference, firstName, secondName) => {
+  it('are not written at the same time', async () => {
+    const { sftp, local, remote, documents } = await openFakeSftp(SLOW_LINK);
+    [firstName, secondName].forEach((name) => remote.writeFile(`/work/${name}`, { size: 10_000 }));
+    await sftp.enqueue('down', firstName, secondName);
+
+    await sftp.waitForTransfer(({ bytesDone }) => bytesDone > 200);
+
+    expect(local.listEntries(documents)).toHaveLength(1);
+  });
+
+  it('do not share the answer that applies to all', async () => {
+    const { sftp } = await startConflictingDownloads(firstName, secondName);
+
+    await sftp.answerConflict('replace', true);
+
+    expect((await sftp.waitForConflictPrompt()).request.name).toBe(secondName);
   });
 });
 

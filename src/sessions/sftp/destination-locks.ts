@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
-import { getPartName, PART_SUFFIX } from '@/domain/file-name';
+import { getCollisionKey } from '@/domain/file-name';
 import { joinPath } from '@/domain/file-path';
+import { normalizeForSearch } from '@/domain/names';
 import { FileError } from '@/services/file-system';
 import { getPathKey } from './directory-changes';
 import type { TransferRun } from './transfer-job';
@@ -8,13 +9,9 @@ import type { TransferRun } from './transfer-job';
 // A derived atom without dependencies is computed once per store.
 const releasesAtom = atom(() => new Map<string, Promise<void>>());
 
-/** `a`, `a.part` and `a.part.part` share a lock, because a download of one writes the next. */
 function getLockKey({ context, sessionId, job, destination }: TransferRun, name: string): string {
-  let stem = getPartName(name);
-  while (stem.endsWith(PART_SUFFIX)) {
-    stem = stem.slice(0, -PART_SUFFIX.length);
-  }
-  return getPathKey(context, sessionId, destination.side, joinPath(job.destinationDirectory, stem));
+  const path = joinPath(normalizeForSearch(job.destinationDirectory), getCollisionKey(name));
+  return getPathKey(context, sessionId, destination.side, path);
 }
 
 export function isDestinationLocked(run: TransferRun, name: string): boolean {

@@ -1,10 +1,16 @@
 import type { FileAttributes } from '@/domain/file-entry';
-import { getNumberedName, getPartName, isSafeFileName } from '@/domain/file-name';
+import {
+  getNumberedName,
+  getPartName,
+  hasWindowsTraversal,
+  isSafeFileName,
+} from '@/domain/file-name';
 import { joinPath } from '@/domain/file-path';
 import { FileError } from '@/services/file-system';
 import { isDestinationLocked, withDestinationLock } from './destination-locks';
 import { downloadFile, removeKeptPartFile } from './download-file';
 import { findAttributes, listAllEntries } from './file-queries';
+import type { ConflictKind } from './transfer-batch';
 import type { TransferOutcome, TransferRun } from './transfer-job';
 import { replaceRemoteFile, uploadNewFile } from './upload-file';
 
@@ -16,16 +22,17 @@ interface Conflict {
 /** Copies one file, or creates one directory and returns the entries to copy into it. */
 export async function runTransfer(run: TransferRun): Promise<TransferOutcome> {
   const { job, destination } = run;
-  if (!isSafeFileName(job.entry.name)) {
-    throw new FileError('invalidName', destination.side, `${job.entry.name} is not one segment`);
+  const { name } = job.entry;
+  if (!isSafeFileName(name) || (job.direction === 'up' && hasWindowsTraversal(name))) {
+    throw new FileError('invalidName', destination.side, `${name} is not one segment`);
   }
   const source = await getSourceAttributes(run);
 
   return withDestinationLock(run, job.destinationName, async () => {
     await removeKeptPartFile(run);
-    const conflicts = job.isInNewDirectory
-      ? []
-      : await findConflicts(run, source, job.destinationName);
+    // The check costs a round trip on the server, and nothing on the device.
+    const skipsCheck = job.direction === 'up' && job.isInNewDirectory && !job.hasCollidingSibling;
+    const conflicts = skipsCheck ? [] : await findConflicts(run, source, job.destinationName);
     for (const conflict of conflicts) {
       const choice = await askAboutConflict(run, source, conflict);
       if (choice === 'skip') {
@@ -73,11 +80,26 @@ async function findConflicts(
   ];
 }
 
+function getConflictKind(
+  { job }: TransferRun,
+  source: FileAttributes,
+  { existing, isPartFile }: Conflict,
+): ConflictKind {
+  if (existing.type !== source.type) {
+    return 'typeMismatch';
+  }
+  if (job.hasCollidingSibling) {
+    return 'collision';
+  }
+  return isPartFile ? 'partFile' : source.type;
+}
+
 async function askAboutConflict(run: TransferRun, source: FileAttributes, conflict: Conflict) {
   const { batch, direction, destinationName: name, destinationDirectory } = run.job;
   const canReplace = conflict.existing.type === source.type;
   const request = { ...conflict, direction, name, destinationDirectory, source, canReplace };
-  const choice = await run.waitForAnswer(batch.askAboutConflict(request, run.signal));
+  const kind = getConflictKind(run, source, conflict);
+  const choice = await run.waitForAnswer(batch.askAboutConflict(request, kind, run.signal));
   return choice === 'replace' && !canReplace ? 'skip' : choice;
 }
 

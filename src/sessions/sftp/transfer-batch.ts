@@ -1,3 +1,4 @@
+import type { FileType } from '@/domain/file-entry';
 import type { AppContext } from '@/state/app-context';
 import type { PromptQueue } from '../prompt-queue';
 import {
@@ -9,6 +10,12 @@ import {
   type TransferAnswer,
 } from './transfer-prompts';
 
+/**
+ * "Apply to all" covers one kind: merging all directories, or discarding all `.part` files, must
+ * not replace files. In a `collision`, the existing entry may be one that the batch has just copied.
+ */
+export type ConflictKind = FileType | 'partFile' | 'typeMismatch' | 'collision';
+
 interface BatchListener {
   hasOtherTransfers: () => boolean;
   onPromptDismissed: () => void;
@@ -16,8 +23,8 @@ interface BatchListener {
 
 /** The transfers of one drag or button press. They share the answers given with "apply to all". */
 export class TransferBatch {
-  private readonly conflictChoices = new Map<string, ConflictChoice>();
-  private readonly overwriteChoices = new Map<string, OverwriteChoice>();
+  private readonly conflictChoices = new Map<ConflictKind, ConflictChoice>();
+  private readonly overwriteChoices = new Map<ConflictKind, OverwriteChoice>();
   private lastPrompt: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -29,10 +36,9 @@ export class TransferBatch {
   /** Resolves with null when the transfer is cancelled. */
   askAboutConflict(
     conflict: Omit<ConflictRequest, 'sessionId' | 'hasMore'>,
+    kind: ConflictKind,
     signal: AbortSignal,
   ): Promise<ConflictChoice | null> {
-    // "Merge all directories" must not mean "replace all files", so each kind has its own answer.
-    const kind = conflict.canReplace ? conflict.source.type : 'typeMismatch';
     const request = { ...conflict, sessionId: this.sessionId, hasMore: false };
     return this.askInTurn(conflictPrompts, request, this.conflictChoices, kind, signal);
   }
@@ -47,8 +53,8 @@ export class TransferBatch {
   private askInTurn<Request extends { hasMore: boolean }, Choice>(
     prompts: PromptQueue<Request, TransferAnswer<Choice>>,
     request: Request,
-    sharedChoices: Map<string, Choice>,
-    kind: string,
+    sharedChoices: Map<ConflictKind, Choice>,
+    kind: ConflictKind,
     signal: AbortSignal,
   ): Promise<Choice | null> {
     const choice = this.lastPrompt.then(async () => {

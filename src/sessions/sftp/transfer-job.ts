@@ -8,7 +8,6 @@ import type { TransferBatch } from './transfer-batch';
 /** What the queue keeps about a transfer from one attempt to the next. */
 export interface TransferJob {
   readonly id: string;
-  readonly batch: TransferBatch;
   readonly direction: TransferDirection;
   readonly sourceDirectory: string;
   /** As it was listed. */
@@ -16,9 +15,13 @@ export interface TransferJob {
   readonly destinationDirectory: string;
   /** Empty for an entry that the user chose, else its parent's displayed name and a slash. */
   readonly namePrefix: string;
+  /** An earlier sibling has the same collision key, so `entry` may land on its copy. */
+  readonly hasCollidingSibling: boolean;
+  /** A skipped job gets a new one on retry. */
+  batch: TransferBatch;
   /** It differs from `entry.name` after "Keep both". */
   destinationName: string;
-  /** The batch has just created `destinationDirectory`, so there is no conflict to look for. */
+  /** The batch has just created `destinationDirectory`, so a conflict is unlikely. */
   isInNewDirectory: boolean;
   /** An earlier attempt has run, so `entry` may be stale and a temporary file may remain. */
   isRetry: boolean;

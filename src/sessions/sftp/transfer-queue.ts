@@ -1,4 +1,5 @@
 import type { FileEntry } from '@/domain/file-entry';
+import { getCollisionKey } from '@/domain/file-name';
 import { joinPath } from '@/domain/file-path';
 import { sortByName } from '@/domain/names';
 import { isTransferActive, type Transfer, type TransferDirection } from '@/domain/transfer';
@@ -55,13 +56,12 @@ export class TransferQueue {
   }
 
   enqueue(request: TransferRequest): void {
-    const getActiveJobs = (): TransferJob[] =>
-      [...this.runningJobs.keys(), ...this.queuedJobs].filter((job) => job.batch === batch);
-    const batch: TransferBatch = new TransferBatch(this.context, this.sessionId, {
-      hasOtherTransfers: () => getActiveJobs().length > 1,
-      onPromptDismissed: () => this.cancel(getActiveJobs().map(({ id }) => id)),
+    this.addJobs({
+      ...request,
+      batch: this.createBatch(),
+      namePrefix: '',
+      isInNewDirectory: false,
     });
-    this.addJobs({ ...request, batch, namePrefix: '', isInNewDirectory: false });
     this.startAndPublish();
   }
 
@@ -82,8 +82,12 @@ export class TransferQueue {
   /** Starts failed and cancelled transfers over. */
   retry(ids: readonly string[]): void {
     for (const job of this.getJobs(ids)) {
-      const state = this.list.get(job.id)?.state;
+      const { state, isSkipped } = this.list.get(job.id) ?? {};
       if (state === 'failed' || state === 'cancelled') {
+        // The old batch may answer Skip again without asking.
+        if (isSkipped) {
+          job.batch = this.createBatch();
+        }
         job.isRetry = true;
         job.isInNewDirectory = false;
         this.queuedJobs.add(job);
@@ -122,6 +126,16 @@ export class TransferQueue {
     }
   }
 
+  private createBatch(): TransferBatch {
+    const getActiveJobs = (): TransferJob[] =>
+      [...this.runningJobs.keys(), ...this.queuedJobs].filter((job) => job.batch === batch);
+    const batch: TransferBatch = new TransferBatch(this.context, this.sessionId, {
+      hasOtherTransfers: () => getActiveJobs().length > 1,
+      onPromptDismissed: () => this.cancel(getActiveJobs().map(({ id }) => id)),
+    });
+    return batch;
+  }
+
   private async runJob(job: TransferJob, pool: ChannelPool, channel: SftpChannel): Promise<void> {
     const controller = new AbortController();
     this.runningJobs.set(job, controller);
@@ -158,16 +172,20 @@ export class TransferQueue {
   }
 
   private addJobs({ entries, ...group }: JobGroup): void {
+    const collisionKeys = new Set<string>();
     // In name order, `a` has left `a.part` before a file of that name is downloaded.
     for (const entry of sortByName(entries, ({ name }) => name)) {
+      const collisionKey = getCollisionKey(entry.name);
       const job: TransferJob = {
         ...group,
         id: createId(this.context),
         entry,
+        hasCollidingSibling: collisionKeys.has(collisionKey),
         destinationName: entry.name,
         isRetry: false,
         keptPartFile: null,
       };
+      collisionKeys.add(collisionKey);
       this.jobs.set(job.id, job);
       this.queuedJobs.add(job);
       this.list.add({

@@ -60,6 +60,15 @@ describe('the queue', () => {
     expect(local.readText(`${documents}/tree/a.part`)).toBe('second');
   });
 
+  it('refuses to upload a name that leaves the directory on a Windows server', async () => {
+    const { sftp, local, documents } = await openFakeSftp();
+    local.writeFile(`${documents}/..\\startup.bat`, 'text');
+
+    expect(await sftp.transfer('up', '..\\startup.bat')).toMatchObject([
+      { state: 'failed', errorText: 'This name can’t be used on the server.' },
+    ]);
+  });
+
   it('reports the rate and the time left', async () => {
     const { sftp, remote } = await openFakeSftp(SLOW_LINK);
     remote.writeFile('/work/file', SLOW_FILE);

@@ -137,6 +137,11 @@ export class FakeRdpConnection implements RdpConnection {
     }
   }
 
+  /** Reports remote text that exceeds the engine's size limit. */
+  simulateClipboardOverflow(): void {
+    this.options.onClipboardOverflow();
+  }
+
   private getOpenDesktop(): SimulatedDesktop | null {
     return this.isEnded ? null : this.desktop;
   }

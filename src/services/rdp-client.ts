@@ -120,6 +120,8 @@ export interface RdpListener {
   onCursorPosition: (position: DesktopPoint) => void;
   /** Text was copied on the remote desktop. Lines end with LF. */
   onClipboardText: (text: string) => void;
+  /** Text over 2 MiB of UTF-16 was copied on the remote desktop, and has been dropped. */
+  onClipboardOverflow: () => void;
   /** Called once when a connection ends after `authenticate` resolved. Not called after `close`. */
   onClosed: (code: RdpErrorCode) => void;
 }

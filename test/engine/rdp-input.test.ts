@@ -148,4 +148,12 @@ describe('clipboard', () => {
 
     expect(desktop.clipboardTexts).toEqual([text]);
   });
+
+  it('reports text over the size limit instead of delivering it', async () => {
+    const { server, desktop } = await openClipboard();
+    server.sendCommand('copyText', 'x'.repeat(1024 * 1024 + 1));
+    await waitUntil(() => desktop.clipboardOverflowCount > 0);
+
+    expect(desktop.clipboardTexts).toEqual([]);
+  });
 });

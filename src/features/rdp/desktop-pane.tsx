@@ -13,6 +13,7 @@ import { DesktopSurface } from './desktop-surface';
 import { DesktopToolbar, TOOLBAR_HEIGHT, type DesktopNavigation } from './desktop-toolbar';
 import { FirstGestureGuide } from './pointer-sheet';
 import { PreviewCover } from './preview-cover';
+import { useClipboardOverflowToast } from './use-clipboard-menu';
 import { useDesktopDisplay, useDesktopVisibility } from './use-desktop-window';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -52,6 +53,7 @@ export function DesktopPane({
   const hasTextField = isKeyboardOpen && !hasHardwareKeyboard;
   const hideKeyboard = (): void => setIsKeyboardRequested(false);
   useDesktopDisplay(desktop, isInFront);
+  useClipboardOverflowToast(desktop.state);
   useBackHandler(hideKeyboard, isKeyboardOpen);
 
   const insets = isFullScreen ? layout.insets : NO_INSETS;

@@ -1,5 +1,6 @@
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useEffect } from 'react';
 import { useDialogs } from '@/components/ui/dialogs';
 import { useToast } from '@/components/ui/toast';
 import { copyRemoteClipboard, sendDeviceClipboard } from '@/sessions/rdp/desktop-clipboard';
@@ -48,7 +49,7 @@ export function useClipboardMenu(state: DesktopState, hostName: string): () => v
           title: 'Copy remote clipboard',
           subtitle:
             state.remoteClipboardText === null
-              ? 'Nothing has been copied there yet'
+              ? 'Copy some text there first'
               : 'The text that was last copied there',
           icon: ClipboardCopy,
           disabled: state.remoteClipboardText === null,
@@ -56,4 +57,20 @@ export function useClipboardMenu(state: DesktopState, hostName: string): () => v
         },
       ],
     });
+}
+
+/** Shows an error whenever the visible desktop's copied text is dropped for its size. */
+export function useClipboardOverflowToast(state: DesktopState): void {
+  const { store } = useAppContext();
+  const toast = useToast();
+
+  useEffect(
+    () =>
+      store.sub(state.clipboardOverflowCountAtom, () => {
+        if (state.isVisible) {
+          toast.showError('That text is too long to copy to this device. Copy a smaller part.');
+        }
+      }),
+    [store, state, toast],
+  );
 }

@@ -6,7 +6,7 @@ import { ConnectionError } from '../connection/connection-failure';
 import type { SessionAttempt } from '../connection/session-driver';
 import { SignInCredentials } from '../connection/sign-in-credentials';
 import type { Desktop } from './desktop';
-import { receiveRemoteClipboard } from './desktop-clipboard';
+import { receiveRemoteClipboard, reportClipboardOverflow } from './desktop-clipboard';
 import { verifyCertificate } from './verify-certificate';
 
 /** Connects, checks the certificate and only then reads or asks for the credential. */
@@ -61,6 +61,7 @@ function createConnection(
     onCursor: (cursor) => store.set(state.cursorAtom, cursor),
     onCursorPosition: (position) => store.set(state.pointerPositionAtom, position),
     onClipboardText: (text) => receiveRemoteClipboard(context, state, text),
+    onClipboardOverflow: () => reportClipboardOverflow(context, state),
     onClosed: (code) => attempt.reportClosed({ type: 'connectionError', code }),
   });
 }

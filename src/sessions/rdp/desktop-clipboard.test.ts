@@ -2,6 +2,7 @@ import { openTestDesktop } from '../../../test/support/desktop-sessions';
 import {
   copyRemoteClipboard,
   receiveRemoteClipboard,
+  reportClipboardOverflow,
   sendDeviceClipboard,
 } from './desktop-clipboard';
 
@@ -21,6 +22,17 @@ describe('the desktop clipboard', () => {
 
     await copyRemoteClipboard(context, desktop.state);
     expect(context.services.clipboard.text).toBe('remote');
+  });
+
+  it('does not offer earlier text after an overflow', async () => {
+    const { context, desktop } = await openTestDesktop();
+    desktop.setVisible(false);
+    receiveRemoteClipboard(context, desktop.state, 'earlier');
+
+    reportClipboardOverflow(context, desktop.state);
+    await copyRemoteClipboard(context, desktop.state);
+
+    expect(context.services.clipboard.text).toBe('');
   });
 
   it('does not clear the remote clipboard with an empty one', async () => {

@@ -17,6 +17,12 @@ export function receiveRemoteClipboard(
   }
 }
 
+/** Discards `remoteClipboardText`, which is no longer the text that was last copied. */
+export function reportClipboardOverflow({ store }: AppContext, state: DesktopState): void {
+  state.remoteClipboardText = null;
+  store.set(state.clipboardOverflowCountAtom, (count) => count + 1);
+}
+
 export async function copyRemoteClipboard(context: AppContext, state: DesktopState): Promise<void> {
   if (state.remoteClipboardText !== null) {
     await context.services.clipboard.writeText(state.remoteClipboardText);

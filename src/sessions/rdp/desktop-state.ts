@@ -23,6 +23,8 @@ export interface DesktopState {
   pointerPositionAtom: PrimitiveAtom<Point>;
   /** The text that was last copied on the remote desktop. */
   remoteClipboardText: string | null;
+  /** Increments whenever remote text is dropped for its size. */
+  clipboardOverflowCountAtom: PrimitiveAtom<number>;
 }
 
 export function createDesktopState(): DesktopState {
@@ -34,6 +36,7 @@ export function createDesktopState(): DesktopState {
     cursorAtom: atom<RdpCursor>({ kind: 'default' }),
     pointerPositionAtom: atom<Point>({ x: 0, y: 0 }),
     remoteClipboardText: null,
+    clipboardOverflowCountAtom: atom(0),
   };
 }
 

@@ -34,6 +34,7 @@ export class TestDesktop {
   readonly cursors: RdpCursor[] = [];
   readonly cursorPositions: DesktopPoint[] = [];
   readonly clipboardTexts: string[] = [];
+  clipboardOverflowCount = 0;
   readonly closeCodes: RdpErrorCode[] = [];
   private pixels = Buffer.alloc(0);
   private width = 0;
@@ -47,6 +48,7 @@ export class TestDesktop {
       onCursor: (cursor) => this.cursors.push(cursor),
       onCursorPosition: (position) => this.cursorPositions.push(position),
       onClipboardText: (text) => this.clipboardTexts.push(text),
+      onClipboardOverflow: () => (this.clipboardOverflowCount += 1),
       onClosed: (code) => this.closeCodes.push(code),
     });
     stopAfterTest(() => this.connection.close());

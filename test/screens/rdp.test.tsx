@@ -53,6 +53,26 @@ describe('remote desktop', () => {
     ]);
   });
 
+  it('does not repeat earlier text when typing overtakes a reset of the field', async () => {
+    const { connection } = await renderDesktop();
+    await pressButton('Keyboard');
+    const longText = 'a'.repeat(3_000);
+
+    fireEvent.changeText(screen.getByLabelText('Remote desktop input'), `${PADDING}${longText}`);
+    fireEvent.changeText(screen.getByLabelText('Remote desktop input'), `${PADDING}${longText}b`);
+
+    expect(connection?.inputs).toEqual([
+      { type: 'text', text: longText },
+      { type: 'text', text: 'b' },
+    ]);
+  });
+
+  it('says when copied text is too long for the device', async () => {
+    const { connection } = await renderDesktop();
+    await act(async () => connection?.simulateClipboardOverflow());
+    expect(await screen.findByText(/too long to copy/)).toBeOnTheScreen();
+  });
+
   it('stops the picture while the app is in the background', async () => {
     const { services, connection } = await renderDesktop();
     await waitFor(() => expect(connection?.isHidden).toBe(false));

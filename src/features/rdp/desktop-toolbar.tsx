@@ -166,6 +166,7 @@ function CollapsedToolbar({ onExpand }: { onExpand: () => void }): ReactElement 
         aria-label="Show toolbar"
         onPress={() => onExpand()}
         className="h-11 w-14 active:opacity-70"
+        style={styles.touchBlocker}
       >
         <View className="h-5 items-center justify-center rounded-b-tile border border-t-0 border-border bg-card/90">
           <ChevronDown size={16} color={colors.foreground} />
@@ -185,4 +186,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   buttons: { alignItems: 'center', padding: 2 },
+  // On Android, Gesture Handler passes a touch on a view without a background to the desktop too.
+  touchBlocker: { backgroundColor: 'rgba(0, 0, 0, 0.01)' },
 });

@@ -6,18 +6,26 @@ import { useTheme } from '@/theme/theme-context';
 
 const END_OF_PADDING = { start: PADDING.length, end: PADDING.length };
 
+/**
+ * React Native ignores a new `value` if the user has typed in the meantime. `text` then still
+ * continues `previousText`, which a new tracker would send a second time.
+ */
+function isResetIgnored(previousText: string, text: string): boolean {
+  return previousText.length > PADDING.length && text.startsWith(previousText.slice(0, -1));
+}
+
 /** An invisible field that holds the system keyboard open, and sends each edit to the desktop. */
 export function TypingField({ keyboard }: { keyboard: DesktopKeyboard }): ReactElement {
   const { colorScheme } = useTheme();
   const trackerRef = useRef(new EditTracker());
+  const previousTextRef = useRef(PADDING);
   const [value, setValue] = useState(PADDING);
 
-  function resetField(): void {
-    trackerRef.current = new EditTracker();
-    setValue(PADDING);
-  }
-
   function handleEdit(text: string): void {
+    if (trackerRef.current.needsReset && !isResetIgnored(previousTextRef.current, text)) {
+      trackerRef.current = new EditTracker();
+    }
+    previousTextRef.current = text;
     for (const input of trackerRef.current.update(text)) {
       if (input.kind === 'key') {
         keyboard.pressKeys(input.key === 'Enter' ? 'Enter' : 'Backspace');
@@ -25,11 +33,7 @@ export function TypingField({ keyboard }: { keyboard: DesktopKeyboard }): ReactE
         keyboard.typeText(input.text);
       }
     }
-    if (trackerRef.current.needsReset) {
-      resetField();
-    } else {
-      setValue(text);
-    }
+    setValue(trackerRef.current.needsReset ? PADDING : text);
   }
 
   return (
@@ -39,11 +43,8 @@ export function TypingField({ keyboard }: { keyboard: DesktopKeyboard }): ReactE
       // Setting the selection during typing would end an input method's composition.
       selection={value === PADDING ? END_OF_PADDING : undefined}
       onChangeText={handleEdit}
-      onSubmitEditing={() => {
-        keyboard.pressKeys('Enter');
-        resetField();
-      }}
-      submitBehavior="submit"
+      // Enter is then an edit like any other, and needs no reset of the field.
+      multiline
       autoFocus
       autoCapitalize="none"
       autoComplete="off"

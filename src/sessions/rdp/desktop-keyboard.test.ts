@@ -8,6 +8,7 @@ import { KEY_REPEAT } from './desktop-keyboard';
 const { Alt, Control, Delete, Enter, Tab } = SCANCODES;
 const KEY_C = { hidUsage: 0x06, scancode: 0x2e };
 const CONTROL_USAGE = 0xe0;
+const COMMAND_USAGE = 0xe3;
 
 const createDown = (scancode: number) => ({ type: 'key', scancode, isDown: true });
 const createUp = (scancode: number) => ({ type: 'key', scancode, isDown: false });
@@ -78,6 +79,17 @@ describe('hardware keys', () => {
     desktop.keyboard.handleHardwareKey({ ...KEY_C, isDown: true });
     desktop.keyboard.handleHardwareKey({ ...KEY_C, isDown: true });
     expect(connection.inputs).toEqual([createDown(KEY_C.scancode)]);
+  });
+
+  it('releases a key that is pressed with Command without waiting for its release', async () => {
+    const { desktop, connection } = await openTestDesktop();
+    desktop.keyboard.handleHardwareKey({ hidUsage: COMMAND_USAGE, isDown: true });
+    desktop.keyboard.handleHardwareKey({ ...KEY_C, isDown: true });
+    jest.advanceTimersByTime(KEY_REPEAT.delayMs);
+    expect(connection.inputs).toEqual([
+      createDown(SCANCODES.Windows),
+      ...createPress(KEY_C.scancode),
+    ]);
   });
 
   it('releases a held key when the desktop is hidden', async () => {

@@ -15,6 +15,9 @@ import { acceptInput, type DesktopState } from './desktop-state';
 /** The defaults of Windows. In RDP the client repeats a held key; the server does not. */
 export const KEY_REPEAT = { delayMs: 500, intervalMs: 33 } as const;
 
+/** Command on an Apple keyboard: the left key, then the right. */
+const WINDOWS_KEY_SCANCODES: Scancode[] = [SCANCODES.Windows, 0xe05c];
+
 const MODIFIERS = ['Control', 'Alt', 'Shift', 'Windows'] as const;
 export type DesktopModifier = (typeof MODIFIERS)[number];
 
@@ -73,8 +76,7 @@ export class DesktopKeyboard {
     }
     if (!isDown) {
       this.setKeyDown(scancode, false);
-      // iOS can omit the release of a key that was pressed with Command, so a modifier ends it too.
-      if (scancode === this.repeatingScancode || !isRepeatingUsage(hidUsage)) {
+      if (scancode === this.repeatingScancode) {
         this.stopRepeat();
       }
       if (isRepeatingUsage(hidUsage)) {
@@ -82,6 +84,11 @@ export class DesktopKeyboard {
       }
     } else if (acceptInput(this.context, this.state) && !this.downScancodes.has(scancode)) {
       this.stopRepeat();
+      if (isRepeatingUsage(hidUsage) && this.isWindowsKeyDown()) {
+        // iOS can omit the release of a key that is pressed with Command.
+        this.pressScancodes([scancode]);
+        return;
+      }
       this.setKeyDown(scancode, true);
       if (isRepeatingUsage(hidUsage)) {
         this.scheduleRepeat(scancode, KEY_REPEAT.delayMs);
@@ -111,6 +118,10 @@ export class DesktopKeyboard {
     this.stopRepeat();
     this.context.store.set(this.modifiersAtom, NO_MODIFIERS);
     [...this.downScancodes].reverse().forEach((scancode) => this.setKeyDown(scancode, false));
+  }
+
+  private isWindowsKeyDown(): boolean {
+    return WINDOWS_KEY_SCANCODES.some((scancode) => this.downScancodes.has(scancode));
   }
 
   /** A key that is already held stays held. */

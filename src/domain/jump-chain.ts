@@ -1,6 +1,6 @@
 import { getHostName, type Host } from './host';
 
-const MAX_JUMP_HOST_COUNT = 3;
+export const MAX_JUMP_HOST_COUNT = 3;
 
 export type JumpChainProblem = 'missing' | 'cycle' | 'tooLong' | 'notSsh';
 

@@ -1,0 +1,183 @@
+import { folderFormSchema } from '../folder-form';
+import { DEFAULT_PORTS, getHostName, type Protocol } from '../host';
+import { splitAddress, type AddressParts } from '../host-address';
+import { JUMP_CHAIN_MESSAGES, MAX_JUMP_HOST_COUNT } from '../jump-chain';
+import { parseCsvTable, type ColumnKind, type CsvRow, type CsvTable } from './csv-table';
+import {
+  assertDecoded,
+  parseHostFields,
+  quoteText,
+  truncateText,
+  type SourceValue,
+} from './host-fields';
+import { catchEntryError, HostEntryError } from './host-file-error';
+import type { ParsedEntries, ParsedHost, SkippedEntry } from './parsed-host';
+
+const PROTOCOLS_BY_NAME = new Map<string, Protocol>([
+  ['ssh', 'ssh'],
+  ['ssh2', 'ssh'],
+  ['sftp', 'ssh'],
+  ['scp', 'ssh'],
+  ['rdp', 'rdp'],
+  ['remote desktop', 'rdp'],
+]);
+
+/** Cell values that mean "no value" in an optional column. */
+const PLACEHOLDER_PATTERN = /^(?:-|–|—|n\/a|none|null)$/i;
+
+interface HostRow {
+  lineNumber: number;
+  host: ParsedHost;
+  jumpHostName: string | undefined;
+}
+
+export function parseCsvHosts(text: string, delimiter: string): ParsedEntries {
+  const table = parseCsvTable(text, delimiter);
+  const skipped: SkippedEntry[] = [];
+  const hostRows: HostRow[] = [];
+
+  // In an inventory, a Type column can hold values such as "VM" instead of protocols.
+  const isTypeProtocol = table.rows.some((row) =>
+    PROTOCOLS_BY_NAME.has(table.getCells(row, 'type')[0]?.toLowerCase() ?? ''),
+  );
+  for (const row of table.rows) {
+    const result = catchEntryError(() => parseHostRow(table, row, isTypeProtocol));
+    if (result instanceof HostEntryError) {
+      const name = table.getCells(row, 'label')[0] ?? getAddressParts(table, row).address;
+      const { lineNumber, message } = result;
+      skipped.push({ lineNumber, name: truncateText(name) || 'Row', reason: message });
+    } else {
+      hostRows.push(result);
+    }
+  }
+  if (table.rows.some((row) => table.getCells(row, 'password').length > 0)) {
+    const reason = "Passwords aren't imported. You'll be asked for each when you first connect.";
+    skipped.push({ lineNumber: table.header.lineNumber, name: 'Password column', reason });
+  }
+
+  const linked = linkJumpHosts(hostRows);
+  return { hosts: linked.hosts, skipped: [...skipped, ...linked.skipped] };
+}
+
+function getAddressParts(table: CsvTable, row: CsvRow): AddressParts {
+  return splitAddress(table.getCells(row, 'address')[0] ?? '');
+}
+
+function parseHostRow(table: CsvTable, row: CsvRow, isTypeProtocol: boolean): HostRow {
+  const { lineNumber } = row;
+  if (row.cells.slice(table.header.cells.length).some((cell) => cell !== '')) {
+    throw new HostEntryError(
+      'This row has more cells than the header. Put quotation marks around a value that contains the separator.',
+      lineNumber,
+    );
+  }
+  const getCell = (kind: ColumnKind): string | undefined =>
+    table.getCells(row, kind).find((cell) => !PLACEHOLDER_PATTERN.test(cell));
+  const toSourceValue = (text = ''): SourceValue => ({ text, lineNumber });
+
+  const parts = getAddressParts(table, row);
+  const port = normalizePort(getCell('port')) ?? parts.port;
+  if (parts.port && parts.port !== port) {
+    throw new HostEntryError(
+      `The address has port ${parts.port}, but the Port column says ${quoteText(port ?? '')}.`,
+      lineNumber,
+    );
+  }
+  const protocolName = getCell('protocol') ?? (isTypeProtocol ? getCell('type') : undefined);
+  const impliedProtocol = parts.protocol ?? (port === String(DEFAULT_PORTS.rdp) ? 'rdp' : 'ssh');
+  const protocol = PROTOCOLS_BY_NAME.get(protocolName?.toLowerCase() ?? impliedProtocol);
+  if (!protocol) {
+    throw new HostEntryError(
+      `The protocol ${quoteText(protocolName ?? '')} isn't supported. Use SSH, SFTP or RDP.`,
+      lineNumber,
+    );
+  }
+
+  const fields = parseHostFields(protocol, {
+    address: toSourceValue(parts.address),
+    port: toSourceValue(port),
+    username: toSourceValue(getCell('username') ?? parts.username),
+    rdpDomain: toSourceValue(getCell('rdpDomain')),
+    // With both an IP address and a hostname column, the hostname is the label.
+    label: toSourceValue(getCell('label') ?? table.getCells(row, 'address')[1]),
+  });
+  const host = {
+    ...fields,
+    key: `line-${lineNumber}`,
+    folderPath: parseFolderPath(toSourceValue(getCell('folder'))),
+    jumpHostKey: null,
+    identityFile: (protocol === 'ssh' && getCell('identityFile')) || null,
+  };
+  return { lineNumber, host, jumpHostName: getCell('jumpHost') };
+}
+
+/** Removes spreadsheet number formatting: `22.0` and `2,222`. `22.000` is ambiguous and is kept. */
+function normalizePort(cell: string | undefined): string | undefined {
+  return cell?.replace(/[.,]00?$/, '').replace(/^(\d{1,2})[,.' ](?!000)(\d{3})$/, '$1$2');
+}
+
+function parseFolderPath(path: SourceValue): string[] {
+  assertDecoded(path);
+  const names = path.text.split(/[/\\>]/).flatMap((name) => name.trim() || []);
+  for (const name of names) {
+    const issue = folderFormSchema.shape.name.safeParse(name).error?.issues[0];
+    if (issue) {
+      const reason = `The folder name ${quoteText(name)} isn't valid. ${issue.message}`;
+      throw new HostEntryError(reason, path.lineNumber);
+    }
+  }
+  return names;
+}
+
+/** Resolves each Jump host cell to the row with that label or address. */
+function linkJumpHosts(hostRows: HostRow[]): ParsedEntries {
+  const rowsByName = new Map<string, HostRow | 'ambiguous'>();
+  for (const row of hostRows) {
+    for (const name of new Set([row.host.label.toLowerCase(), row.host.address.toLowerCase()])) {
+      rowsByName.set(name, rowsByName.has(name) ? 'ambiguous' : row);
+    }
+  }
+
+  const hostsByKey = new Map<string, ParsedHost>();
+  const skipped: SkippedEntry[] = [];
+  for (const row of hostRows) {
+    const route = catchEntryError(() => resolveRoute(row, rowsByName));
+    if (route instanceof HostEntryError) {
+      const { lineNumber, message } = route;
+      skipped.push({ lineNumber, name: getHostName(row.host), reason: message });
+      continue;
+    }
+    route.forEach(({ host }, hopIndex) => {
+      hostsByKey.set(host.key, { ...host, jumpHostKey: route[hopIndex - 1]?.host.key ?? null });
+    });
+  }
+  return { hosts: [...hostsByKey.values()], skipped };
+}
+
+/** Returns the rows in connection order, ending with `target`. */
+function resolveRoute(target: HostRow, rowsByName: Map<string, HostRow | 'ambiguous'>): HostRow[] {
+  const createError = (reason: string): Error => new HostEntryError(reason, target.lineNumber);
+  const route = [target];
+  let name = target.jumpHostName;
+  while (name !== undefined) {
+    const jumpRow = rowsByName.get(name.toLowerCase());
+    if (!jumpRow) {
+      throw createError(`Its jump host ${quoteText(name)} needs a valid row in this file.`);
+    }
+    if (jumpRow === 'ambiguous') {
+      throw createError(`Its jump host ${quoteText(name)} matches more than one row.`);
+    }
+    if (jumpRow.host.protocol !== 'ssh') {
+      throw createError(`${JUMP_CHAIN_MESSAGES.notSsh}.`);
+    }
+    if (route.includes(jumpRow)) {
+      throw createError(`Its jump hosts loop back to ${quoteText(name)}.`);
+    }
+    if (route.length > MAX_JUMP_HOST_COUNT) {
+      throw createError(`${JUMP_CHAIN_MESSAGES.tooLong}.`);
+    }
+    route.unshift(jumpRow);
+    name = jumpRow.jumpHostName;
+  }
+  return route;
+}

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { Folder } from '@/domain/folder';
 import { FOLDER_COLORS } from '@/domain/folder-form';
 import { DEFAULT_PORTS, type Host } from '@/domain/host';
+import type { SnippetForm } from '@/domain/snippet';
 import { getTrustScope } from '@/domain/trust';
 import type { KnownHost, RdpCertPin } from '@/domain/trust-records';
 import type { AppContext } from '@/state/app-context';
@@ -12,6 +13,7 @@ import {
   rdpCertPinCollection,
 } from '@/state/collections';
 import { generateKey } from '@/state/keys';
+import { snippetCollection } from '@/state/snippets';
 import { runTransaction } from '@/state/storage/transaction';
 import { getFakeCertificate } from './rdp-server.fake';
 import { getFakeHostKey } from './ssh-server.fake';
@@ -116,6 +118,13 @@ const HOSTS: SampleHost[] = [
   { label: 'backup', address: '192.168.1.60', iconRef: 'icon:archive' },
 ];
 
+const SNIPPETS: SnippetForm[] = [
+  { name: 'Disk space', command: 'df -h /' },
+  { name: 'nginx status', command: 'systemctl status nginx' },
+  { name: 'Deployed version', command: 'ls /srv/app\ngit log --oneline -3' },
+  { name: 'Load', command: 'uptime' },
+];
+
 function createHost({ minutesSinceUse, ...fields }: SampleHost, keyId: string): Host {
   const protocol = fields.protocol ?? 'ssh';
   return {
@@ -158,7 +167,7 @@ function createPin(host: Host, hosts: Host[]): RdpCertPin {
   };
 }
 
-/** Stores a key, four folders and 14 hosts. The hosts that have been used are trusted. */
+/** Stores a key, folders, snippets and 14 hosts. The hosts that have been used are trusted. */
 export async function seedSampleData(context: AppContext): Promise<void> {
   const key = await generateKey(context, { name: 'Work key', type: 'ed25519' });
   const hosts = HOSTS.map((sample) => createHost(sample, key.id));
@@ -166,6 +175,9 @@ export async function seedSampleData(context: AppContext): Promise<void> {
   await runTransaction(context, ({ putRecord, createSecret }) => {
     for (const [sortIndex, folder] of FOLDERS.entries()) {
       putRecord(folderCollection, { ...folder, sortIndex, iconRef: null });
+    }
+    for (const [index, snippet] of SNIPPETS.entries()) {
+      putRecord(snippetCollection, { ...snippet, id: `sample-${index}`, createdAt: key.createdAt });
     }
     for (const host of hosts) {
       const secretRef = host.authMethod === 'password' ? createSecret(SAMPLE_PASSWORD) : null;

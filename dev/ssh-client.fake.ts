@@ -17,6 +17,8 @@ export class FakeSshClient implements SshClient {
   readonly connections: FakeSshConnection[] = [];
   /** What the servers would have logged. */
   readonly authAttempts: FakeAuthAttempt[] = [];
+  /** The lines that have been added to each address's authorized_keys. */
+  readonly authorizedKeysByAddress = new Map<string, string[]>();
   /** The simulated duration of each network step. */
   stepDelayMs = 0;
   sharedConfig = DEFAULT_SERVER_CONFIG;

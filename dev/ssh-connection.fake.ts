@@ -1,3 +1,4 @@
+import { AUTHORIZE_COMMAND, AUTHORIZE_MARKERS } from '@/domain/authorized-keys';
 import {
   SshError,
   type CommandResult,
@@ -143,6 +144,9 @@ export class FakeSshConnection implements SshConnection {
   async runCommand(command: string, input: string): Promise<CommandResult> {
     await this.waitForStep();
     this.assertChannelAvailable();
+    if (command === AUTHORIZE_COMMAND) {
+      return this.authorizeKey(input.trim());
+    }
     const { username, address } = this;
     return runShellCommand(command, { username, address, size: null }, input);
   }
@@ -172,6 +176,22 @@ export class FakeSshConnection implements SshConnection {
         connection.drop('connectionLost');
       }
     }
+  }
+
+  private async authorizeKey(line: string): Promise<CommandResult> {
+    const { keyInstallation } = this.getConfig();
+    if (keyInstallation === 'unanswered') {
+      return this.rejectOnEnd(new Promise<never>(() => undefined));
+    }
+    if (keyInstallation === 'denied') {
+      const stderr = "touch: cannot touch '.ssh/authorized_keys': Permission denied\n";
+      return { exitStatus: 1, stdout: '', stderr };
+    }
+    const lines = this.client.authorizedKeysByAddress.get(this.address) ?? [];
+    const isPresent = lines.some((other) => other.split(' ')[1] === line.split(' ')[1]);
+    this.client.authorizedKeysByAddress.set(this.address, isPresent ? lines : [...lines, line]);
+    const marker = AUTHORIZE_MARKERS[isPresent ? 'present' : 'added'];
+    return { exitStatus: 0, stdout: `${marker}\n`, stderr: '' };
   }
 
   private getConfig(): FakeServerConfig {

@@ -21,6 +21,8 @@ export interface FakeServerConfig {
   /** One entry per required factor, each listing the methods that satisfy it. */
   authSteps: SshAuthMethod[][];
   acceptsKeys: boolean;
+  /** How the server treats the command that adds a line to authorized_keys. */
+  keyInstallation: 'allowed' | 'denied' | 'unanswered';
   /** Null accepts every password except `REJECTED_PASSWORD`. */
   password: string | null;
   challengeRounds: FakeChallengeRound[];
@@ -48,6 +50,7 @@ export const DEFAULT_SERVER_CONFIG: FakeServerConfig = {
   hostKeyType: 'ssh-ed25519',
   authSteps: [['key', 'password', 'keyboardInteractive']],
   acceptsKeys: true,
+  keyInstallation: 'allowed',
   password: null,
   challengeRounds: [createChallengeRound('Verification code: ', VERIFICATION_CODE)],
   banner: null,

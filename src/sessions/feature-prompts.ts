@@ -14,13 +14,28 @@ export interface HostPickerRequest {
   protocol: Protocol | null;
 }
 
+interface KeyInstallationRequest {
+  host: Host;
+  /** The key that is selected at first. */
+  keyId?: string;
+}
+
 export const proUpgradePrompts = createPromptQueue<UpgradeReason, true>();
 export const hostEditorPrompts = createPromptQueue<HostEditorRequest, Host>();
 export const hostPickerPrompts = createPromptQueue<HostPickerRequest, Host>();
 export const newKeyPrompts = createPromptQueue<'generate' | 'import', SshKey>();
+export const keyInstallationPrompts = createPromptQueue<KeyInstallationRequest, never>();
+export const importPrompts = createPromptQueue<null, never>();
 
 export function cancelFeaturePrompts(context: AppContext): void {
-  for (const queue of [proUpgradePrompts, hostEditorPrompts, hostPickerPrompts, newKeyPrompts]) {
+  for (const queue of [
+    proUpgradePrompts,
+    hostEditorPrompts,
+    hostPickerPrompts,
+    newKeyPrompts,
+    importPrompts,
+    keyInstallationPrompts,
+  ]) {
     queue.cancelAll(context);
   }
 }
@@ -41,3 +56,11 @@ export const requestHost = hostPickerPrompts.request;
 
 /** Opens the sheet that generates or imports a key. Resolves with the stored key, or with null. */
 export const requestNewKey = newKeyPrompts.request;
+
+/** Opens the sheet that installs a key on a host. Resolves when it closes. */
+export const requestKeyInstallation = keyInstallationPrompts.request;
+
+/** Opens the import of a host file or a backup. Resolves when it closes. */
+export async function requestImport(context: AppContext): Promise<void> {
+  await importPrompts.request(context, null);
+}

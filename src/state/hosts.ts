@@ -90,6 +90,11 @@ export function setHostPinned(context: AppContext, hostId: string, pinned: boole
   return updateHost(context, hostId, () => ({ pinned }));
 }
 
+/** The saved password is kept, because a server can require it as a second factor. */
+export function setHostKey(context: AppContext, hostId: string, keyId: string): Promise<void> {
+  return updateHost(context, hostId, () => ({ authMethod: 'key', keyId }));
+}
+
 export function markHostUsed(context: AppContext, hostId: string): Promise<void> {
   return updateHost(context, hostId, () => ({ lastUsedAt: new Date().toISOString() }));
 }

@@ -2,7 +2,6 @@ import { atom } from 'jotai';
 import { sortByName } from '@/domain/names';
 import { snippetSchema, type SnippetForm } from '@/domain/snippet';
 import type { AppContext } from './app-context';
-import { createId } from './ids';
 import { defineCollection } from './storage/collection';
 import { runTransaction } from './storage/transaction';
 
@@ -12,12 +11,8 @@ export const sortedSnippetsAtom = atom((get) =>
   sortByName(get(snippetCollection.recordsAtom).values(), (snippet) => snippet.name),
 );
 
-/** Replaces the snippet `id`, or adds a snippet when `id` is omitted. */
-export function saveSnippet(
-  context: AppContext,
-  form: SnippetForm,
-  id = createId(context),
-): Promise<void> {
+/** Adds the snippet `id`, or replaces it. */
+export function saveSnippet(context: AppContext, id: string, form: SnippetForm): Promise<void> {
   return runTransaction(context, ({ get, putRecord }) => {
     const storedSnippet = get(snippetCollection.recordsAtom).get(id);
     const createdAt = storedSnippet?.createdAt ?? new Date().toISOString();

@@ -12,6 +12,7 @@ const getIconButtonClasses = cva('h-11 w-11 items-center justify-center rounded-
       primary: 'bg-primary active:opacity-70',
       card: 'bg-card active:opacity-70',
       selected: 'bg-primary/15 active:opacity-70',
+      warning: 'bg-warning/15 active:opacity-70',
       plain: 'active:bg-foreground/10',
     },
   },
@@ -21,6 +22,7 @@ const TONES = {
   primary: 'onPrimary',
   card: 'foreground',
   selected: 'primary',
+  warning: 'warning',
   plain: 'muted',
 } satisfies Record<string, TextTone>;
 

@@ -53,7 +53,7 @@ export function HopList({ rows }: { rows: HopRow[] }): ReactElement {
   );
 }
 
-function HopStateIcon({ state }: Pick<HopRow, 'state'>): ReactElement {
+export function HopStateIcon({ state }: Pick<HopRow, 'state'>): ReactElement {
   const { colors } = useTheme();
   switch (state) {
     case 'waiting':

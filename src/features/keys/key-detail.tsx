@@ -116,7 +116,7 @@ export function KeyDetail({ sshKey, onBack }: KeyDetailProps): ReactElement {
           </View>
         </Card>
       </Section>
-      <KeyHostsSection hosts={hosts} />
+      <KeyHostsSection keyId={sshKey.id} hosts={hosts} />
       <Button
         title="Delete key"
         variant="destructive"

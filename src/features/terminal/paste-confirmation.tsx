@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ChoiceSheet } from '@/components/ui/choice-sheet';
 import { sendInput } from '@/sessions/terminal/terminal-input';
 import { updateOverlays } from '@/sessions/terminal/terminal-state';
+import { listBroadcastPeerIds } from '@/sessions/workspace/input-broadcast';
 import { useAppContext } from '@/state/app-context';
 
 const PREVIEW_LINE_COUNT = 8;
@@ -26,6 +27,7 @@ export function PasteConfirmation({ sessionId, text }: PasteConfirmationProps): 
   const context = useAppContext();
   const textWithoutEnd = text.replace(/(\r\n|[\r\n])$/, '');
   const lines = textWithoutEnd.split(/\r\n|[\r\n]/);
+  const destination = listBroadcastPeerIds(context, sessionId).length > 0 ? ' in all panes' : '';
 
   function handleAnswer(chosenText: string | null): void {
     updateOverlays(context, sessionId, { pendingPaste: null });
@@ -37,12 +39,12 @@ export function PasteConfirmation({ sessionId, text }: PasteConfirmationProps): 
   const request =
     lines.length > 1
       ? {
-          title: `Paste ${lines.length} lines?`,
+          title: `Paste ${lines.length} lines${destination}?`,
           message: 'Each line may run as a command as soon as it arrives.',
           choices: [{ value: text, title: 'Paste' }],
         }
       : {
-          title: 'Paste and run?',
+          title: `Paste and run${destination}?`,
           message: 'This text ends with a line break, so it may run at once.',
           choices: [
             { value: text, title: 'Paste and run' },

@@ -3,12 +3,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useDialogs } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
 import { useLayout } from '@/components/ui/use-layout';
+import { isBroadcasting, toggleBroadcast } from '@/sessions/workspace/input-broadcast';
 import {
   activeTabAtom,
   tabSummariesAtom,
@@ -82,9 +84,19 @@ function TabToolbar({ tab, summary }: { tab: Tab; summary: TabSummary }): ReactE
   const { isCompact } = useLayout();
   const { isSplittable, listActions } = getSessionView(tab.kind);
   const actions = isCompact ? [] : listActions(context, dialogs, tab.activeSessionId);
+  const isBroadcastOn = isBroadcasting(tab);
+  const hasBroadcastButton = isBroadcastOn || (!isCompact && tab.layout.type === 'split');
 
   return (
     <View className={isCompact ? 'flex-row' : 'flex-row gap-1 pr-1.5'}>
+      {hasBroadcastButton && (
+        <IconButton
+          label={isBroadcastOn ? 'Stop typing in all panes' : 'Type in all panes'}
+          icon={RadioTower}
+          variant={isBroadcastOn ? 'warning' : 'plain'}
+          onPress={() => toggleBroadcast(context, tab.activeSessionId)}
+        />
+      )}
       {actions
         .filter((action) => action.isInToolbar)
         .map(({ title, icon, disabled, onSelect }) => (

@@ -6,6 +6,7 @@ import { ConnectionOverlay } from '@/features/connection/connection-overlay';
 import { useSession } from '@/features/connection/use-session';
 import { TerminalPane } from '@/features/terminal/terminal-pane';
 import { useTerminalColors } from '@/features/terminal/use-terminal-colors';
+import { isBroadcasting } from '@/sessions/workspace/input-broadcast';
 import { activatePane, closePane } from '@/sessions/workspace/panes';
 import { useAppContext } from '@/state/app-context';
 import { PaneHeader } from './pane-header';
@@ -22,6 +23,7 @@ export function TerminalFrame({ sessionId, tab, isActive }: PaneProps): ReactEle
   const isSplit = tab.layout.type === 'split';
   const isFramed = isSplit || !isSmall;
   const isOutlined = isSplit && tab.activeSessionId === sessionId;
+  const receivesBroadcast = isBroadcasting(tab) && session?.state === 'open';
 
   return (
     <View
@@ -30,10 +32,13 @@ export function TerminalFrame({ sessionId, tab, isActive }: PaneProps): ReactEle
         'flex-1 overflow-hidden',
         isFramed ? 'rounded-button border-[1.5px]' : 'rounded-none border-0',
         isOutlined ? 'border-primary' : 'border-border',
+        receivesBroadcast && (isOutlined ? 'border-warning' : 'border-warning/40'),
       )}
       style={{ backgroundColor }}
     >
-      {isFramed && session && <PaneHeader session={session} tab={tab} />}
+      {isFramed && session && (
+        <PaneHeader session={session} tab={tab} receivesBroadcast={receivesBroadcast} />
+      )}
       {/* In a small window the red handle lies over the pane, and the padding keeps text clear. */}
       <View collapsable={false} className={isSmall ? 'flex-1 pl-2' : 'flex-1 pl-0'}>
         <TerminalPane

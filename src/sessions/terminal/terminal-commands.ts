@@ -1,6 +1,7 @@
 import { needsPasteConfirmation } from '@/domain/key-encoding';
 import type { FindStep } from '@/domain/terminal-messages';
 import type { AppContext } from '@/state/app-context';
+import { listBroadcastPeerIds } from '../workspace/input-broadcast';
 import { sendInput } from './terminal-input';
 import { getInputModes, getTerminal, postToPage, updateOverlays } from './terminal-state';
 
@@ -25,13 +26,15 @@ export function restoreFocus(context: AppContext, sessionId: string): void {
   }
 }
 
-/** Pastes `text`, or holds it for the user's confirmation if it would run commands at once. */
+/** Pastes `text`, or holds it for one confirmation if any receiving pane would run it at once. */
 export function pasteText(context: AppContext, sessionId: string, text: string): void {
-  const terminal = getTerminal(context, sessionId);
-  if (!terminal?.shell || text === '') {
+  if (!getTerminal(context, sessionId)?.shell || text === '') {
     return;
   }
-  if (needsPasteConfirmation(text, getInputModes(terminal))) {
+  const needsConfirmation = [sessionId, ...listBroadcastPeerIds(context, sessionId)]
+    .map((recipientId) => getTerminal(context, recipientId))
+    .some((terminal) => terminal?.shell && needsPasteConfirmation(text, getInputModes(terminal)));
+  if (needsConfirmation) {
     updateOverlays(context, sessionId, { pendingPaste: text });
   } else {
     sendInput(context, sessionId, { kind: 'paste', text });

@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 import { encodeInput, type KeyModifiers, type TerminalInput } from '@/domain/key-encoding';
 import type { AppContext } from '@/state/app-context';
 import { isLockedAtom } from '@/state/lock/lock-record';
+import { listBroadcastPeerIds } from '../workspace/input-broadcast';
 import { applyStickyModifiers } from './sticky-modifiers';
 import { getInputModes, getTerminal, postToPage } from './terminal-state';
 
@@ -27,12 +28,21 @@ function writeInput(context: AppContext, sessionId: string, input: TerminalInput
  * The one path of user input. Input is discarded, never queued, if the session is not open or the
  * app is locked: a page behind the lock screen can still hold the keyboard focus.
  */
-export function submitInput(context: AppContext, sessionId: string, input: TerminalInput): void {
+export function submitInput(
+  context: AppContext,
+  sessionId: string,
+  input: TerminalInput,
+  { ignoresStickyModifiers = false } = {},
+): void {
   if (!getTerminal(context, sessionId)?.shell || context.store.get(isLockedAtom)) {
     return;
   }
-  const modifiedInput = applyStickyModifiers(context, input);
+  const modifiedInput = ignoresStickyModifiers ? input : applyStickyModifiers(context, input);
   writeInput(context, sessionId, modifiedInput);
+  for (const peerId of listBroadcastPeerIds(context, sessionId)) {
+    writeInput(context, peerId, modifiedInput);
+    postToPage(context, peerId, { type: 'inputSent' });
+  }
   for (const listener of context.store.get(inputListenersAtom)) {
     listener(sessionId, modifiedInput);
   }
@@ -56,4 +66,11 @@ export function sendKey(
 
 export function sendText(context: AppContext, sessionId: string, text: string): void {
   sendInput(context, sessionId, { kind: 'text', text });
+}
+
+/** Pastes `command` without confirmation and presses Enter. */
+export function sendCommand(context: AppContext, sessionId: string, command: string): void {
+  sendInput(context, sessionId, { kind: 'paste', text: command });
+  const enterKey: TerminalInput = { kind: 'key', key: 'Enter', modifiers: {} };
+  submitInput(context, sessionId, enterKey, { ignoresStickyModifiers: true });
 }

@@ -54,6 +54,7 @@ export function closePane(context: AppContext, sessionId: string): void {
     layout,
     activeSessionId: tab.activeSessionId === sessionId ? neighborId : tab.activeSessionId,
     isMaximized: false,
+    isBroadcastEnabled: tab.isBroadcastEnabled && layout.type === 'split',
   });
   removeSession(context, sessionId);
 }

@@ -72,6 +72,7 @@ function addTab(context: AppContext, kind: SessionKind, sessionId: string): void
     layout: createPaneLayout(sessionId),
     activeSessionId: sessionId,
     isMaximized: false,
+    isBroadcastEnabled: false,
   };
   context.store.set(tabsAtom, (tabs) => [...tabs, tab]);
   showTab(context, tab.id);

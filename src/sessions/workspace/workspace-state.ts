@@ -15,6 +15,8 @@ export interface Tab {
   activeSessionId: string;
   /** The active pane fills the tab. The other panes keep running. */
   isMaximized: boolean;
+  /** "Type in all panes". It is false while the tab has one pane. */
+  isBroadcastEnabled: boolean;
 }
 
 export interface TabSummary {

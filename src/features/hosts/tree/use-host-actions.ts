@@ -1,6 +1,7 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Copy from 'lucide-react-native/icons/copy';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
@@ -10,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useDialogs } from '@/components/ui/dialogs';
 import { useToast } from '@/components/ui/toast';
 import { getHostName, type Host } from '@/domain/host';
-import { requestHostEditor } from '@/sessions/feature-prompts';
+import { requestHostEditor, requestKeyInstallation } from '@/sessions/feature-prompts';
 import { openHost } from '@/sessions/workspace/tabs';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
@@ -71,6 +72,13 @@ export function useHostActions(host: Host): MenuAction[] {
     }
   }
 
+  const installKeyAction: MenuAction = {
+    title: 'Install a key…',
+    icon: KeyRound,
+    symbolName: 'key',
+    onSelect: () => void requestKeyInstallation(context, { host }),
+  };
+
   return [
     ...CONNECT_ACTIONS[host.protocol].map(({ kind, ...action }) => ({
       ...action,
@@ -82,6 +90,7 @@ export function useHostActions(host: Host): MenuAction[] {
       symbolName: 'pencil',
       onSelect: () => void requestHostEditor(context, { mode: 'edit', hostId: host.id }),
     },
+    ...(host.protocol === 'ssh' ? [installKeyAction] : []),
     {
       title: 'Duplicate',
       icon: Copy,

@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import { useAtomValue } from 'jotai';
+import Braces from 'lucide-react-native/icons/braces';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { EditorSheet } from '@/components/ui/editor-sheet';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { SearchField } from '@/components/ui/search-field';
+import { searchSnippets, type Snippet } from '@/domain/snippet';
+import { pasteText } from '@/sessions/terminal/terminal-commands';
+import { sendCommand } from '@/sessions/terminal/terminal-input';
+import { listBroadcastPeerIds } from '@/sessions/workspace/input-broadcast';
+import { useAppContext } from '@/state/app-context';
+import { sortedSnippetsAtom } from '@/state/snippets';
+import { useSession } from '../connection/use-session';
+import { SnippetCard } from './snippet-card';
+import { SnippetEditor } from './snippet-editor';
+
+interface SnippetsSheetProps {
+  /** The terminal that Insert and Run send to. */
+  sessionId: string;
+  onClose: () => void;
+}
+
+export function SnippetsSheet({ sessionId, onClose }: SnippetsSheetProps): ReactElement {
+  const context = useAppContext();
+  const snippets = useAtomValue(sortedSnippetsAtom);
+  const isOpen = useSession(sessionId)?.state === 'open';
+  const hasPeers = listBroadcastPeerIds(context, sessionId).length > 0;
+  const [query, setQuery] = useState('');
+  const [editorTarget, setEditorTarget] = useState<Snippet | 'new' | null>(null);
+  const addSnippet = (): void => setEditorTarget('new');
+
+  function sendSnippet(sendText: typeof sendCommand, { command }: Snippet): void {
+    onClose();
+    sendText(context, sessionId, command);
+  }
+
+  const emptyState =
+    snippets.length === 0 ? (
+      <EmptyState
+        icon={Braces}
+        title="No snippets yet"
+        message="Save a command that you often type, then run it on any host."
+        className="pt-12"
+      >
+        <Button title="Add a snippet" icon={Plus} onPress={addSnippet} />
+      </EmptyState>
+    ) : (
+      <EmptyState icon={SearchX} title="No matching snippets" message="Try a name or a command.">
+        <Button title="Clear search" variant="tinted" onPress={() => setQuery('')} />
+      </EmptyState>
+    );
+
+  return (
+    <>
+      <EditorSheet
+        title="Snippets"
+        isScrollable={false}
+        onClose={onClose}
+        action={<IconButton label="New snippet" icon={Plus} variant="card" onPress={addSnippet} />}
+      >
+        {snippets.length > 0 && (
+          <SearchField value={query} onChangeText={setQuery} className="mx-4 mb-3.5" />
+        )}
+        {snippets.length > 0 && (!isOpen || hasPeers) && (
+          <Notice
+            tone="warning"
+            message={
+              isOpen
+                ? 'Type in all panes is on, so a snippet goes to every pane of this tab.'
+                : 'Connect this pane to insert or run a snippet.'
+            }
+            className="mx-4 mb-3.5"
+          />
+        )}
+        <FlashList
+          data={searchSnippets(snippets, query)}
+          keyExtractor={(snippet) => snippet.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+          ListEmptyComponent={emptyState}
+          renderItem={({ item: snippet }) => (
+            <SnippetCard
+              snippet={snippet}
+              canSend={isOpen}
+              onInsert={() => sendSnippet(pasteText, snippet)}
+              onRun={() => sendSnippet(sendCommand, snippet)}
+              onEdit={() => setEditorTarget(snippet)}
+            />
+          )}
+        />
+      </EditorSheet>
+      {editorTarget && (
+        <SnippetEditor
+          snippet={editorTarget === 'new' ? null : editorTarget}
+          onSaved={() => setQuery('')}
+          onClose={() => setEditorTarget(null)}
+        />
+      )}
+    </>
+  );
+}

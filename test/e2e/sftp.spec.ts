@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { SshServer } from '../../dev/servers/ssh-server';
 import { storeServerHost } from '../engine/support/server-hosts';
 import { storeTrustedHost } from '../support/fake-hosts';
@@ -129,7 +129,7 @@ test.describe('on stand-ins', () => {
     await connectSftp(page, 'web');
   });
 
-  test('a directory of 20,000 entries mounts only the rows in view', async ({ page }) => {
+  async function openLargeDirectory(page: Page): Promise<Locator> {
     await page.evaluate((address) => {
       const tree = window.fairlead.services.ssh.getFileTree(address);
       for (let index = 1; index <= 20_000; index += 1) {
@@ -139,12 +139,26 @@ test.describe('on stand-ins', () => {
     const pane = getServerPane(page);
     await goToPath(pane, '/srv/mail');
     await expect(pane.getByText('20,000 items')).toBeVisible();
-
     await getFileRow(pane, 'message-1').hover();
+    return pane;
+  }
+
+  test('a directory of 20,000 entries mounts only the rows in view', async ({ page }) => {
+    const pane = await openLargeDirectory(page);
+
     await page.mouse.wheel(0, 5_000_000);
 
     await expect(getFileRow(pane, 'message-20000')).toBeVisible();
     expect(await pane.getByLabel(/^message-/).count()).toBeLessThan(100);
+  });
+
+  test('a long press at the end of a large directory lifts the pressed row', async ({ page }) => {
+    const row = getFileRow(await openLargeDirectory(page), 'message-19999');
+    await page.mouse.wheel(0, 5_000_000);
+
+    await dragRowOver(row, row);
+
+    await expect(page.getByRole('status', { name: 'Dragging' })).toHaveText('message-19999');
   });
 
   test('dragging a selected row downloads the whole selection', async ({ page }) => {

@@ -16,7 +16,6 @@ const MIN_PANE_WIDTHS = { details: 440, mode: 560 };
 export interface Columns extends Record<keyof typeof COLUMN_WIDTHS, number> {
   /** False moves the size and the date to a second line under the name. */
   hasDetailColumns: boolean;
-  /** The same for every row, so that a drag finds a row by division. */
   rowHeight: number;
 }
 

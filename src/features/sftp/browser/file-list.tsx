@@ -4,6 +4,7 @@ import { RefreshControl, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { FileEntry } from '@/domain/file-entry';
 import { useTheme } from '@/theme/theme-context';
+import { findVisibleRowIndex } from '../drag/drag-geometry';
 import { isEntryHighlighted, useDragGesture, type FileDrag } from '../drag/use-file-drag';
 import type { Columns } from './columns';
 import { FileRow } from './file-row';
@@ -35,11 +36,12 @@ export function FileList({ browser, columns, menus, drag }: FileListProps): Reac
     geometry.updatePane(side, { scrollOffset: 0 });
   }, [directory, query, sortOrder, geometry, side]);
 
-  useEffect(
-    () => geometry.updatePane(side, { rowHeight: columns.rowHeight }),
-    [columns.rowHeight, geometry, side],
-  );
-  useEffect(() => () => geometry.updatePane(side, { listHeight: 0 }), [geometry, side]);
+  useEffect(() => {
+    geometry.updatePane(side, {
+      findRowIndex: (contentY) => findVisibleRowIndex(listRef.current, contentY),
+    });
+    return () => geometry.updatePane(side, { listHeight: 0 });
+  }, [geometry, side]);
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { DragGeometry } from './drag-geometry';
+import { DragGeometry, findVisibleRowIndex } from './drag-geometry';
 
 /** A pane stacked under another, with its list from y = 350 to y = 550. */
 function createGeometry(scrollOffset = 0): DragGeometry {
@@ -7,7 +7,7 @@ function createGeometry(scrollOffset = 0): DragGeometry {
     frame: { x: 0, y: 300, width: 380, height: 300 },
     listTop: 50,
     listHeight: 200,
-    rowHeight: 48,
+    findRowIndex: (contentY) => Math.floor(contentY / 48),
     scrollOffset,
   });
   return geometry;
@@ -29,5 +29,22 @@ describe('DragGeometry', () => {
     ['footer', 560],
   ])('finds no row behind the %s of a scrolled list', (_part, y) => {
     expect(createGeometry(480).getRowIndex('remote', { x: 10, y })).toBe(-1);
+  });
+});
+
+describe('findVisibleRowIndex', () => {
+  // A row of 55 points is 144 pixels high at a density of 2.625.
+  const height = 144 / 2.625;
+  const list = {
+    getLayout: (index: number) => ({ x: 0, y: index * height, width: 380, height }),
+    computeVisibleIndices: () => ({ startIndex: 5000, endIndex: 5009 }),
+  };
+
+  it('finds a row far down a list whose rows are rounded to pixels', () => {
+    expect(findVisibleRowIndex(list, 5003.5 * height)).toBe(5003);
+  });
+
+  it('finds no row below the last', () => {
+    expect(findVisibleRowIndex(list, 5010.5 * height)).toBe(-1);
   });
 });

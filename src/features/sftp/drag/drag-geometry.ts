@@ -1,3 +1,4 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import type { LayoutRectangle } from 'react-native';
 import type { FileSide } from '@/domain/file-entry';
 
@@ -14,7 +15,8 @@ interface PaneMetrics {
   /** 0 while the pane is collapsed. */
   listHeight: number;
   scrollOffset: number;
-  rowHeight: number;
+  /** Returns the index of the row at a distance from the top of the list's content, or -1. */
+  findRowIndex: (contentY: number) => number;
 }
 
 const UNMEASURED_PANE: PaneMetrics = {
@@ -22,7 +24,7 @@ const UNMEASURED_PANE: PaneMetrics = {
   listTop: 0,
   listHeight: 0,
   scrollOffset: 0,
-  rowHeight: 1,
+  findRowIndex: () => -1,
 };
 
 /**
@@ -47,11 +49,32 @@ export class DragGeometry {
     return x >= frame.x && x < frame.x + frame.width && y >= frame.y && y < frame.y + frame.height;
   }
 
-  /** Returns -1 outside the list. The index may exceed the number of rows. */
+  /** Returns -1 where there is no row. */
   getRowIndex(side: FileSide, point: Point): number {
-    const { frame, listTop, listHeight, scrollOffset, rowHeight } = this.panes[side];
+    const { frame, listTop, listHeight, scrollOffset, findRowIndex } = this.panes[side];
     const listY = point.y - frame.y - listTop;
     const isInList = this.isInPane(side, point) && listY >= 0 && listY < listHeight;
-    return isInList ? Math.floor((listY + scrollOffset) / rowHeight) : -1;
+    return isInList ? findRowIndex(listY + scrollOffset) : -1;
   }
+}
+
+type RowLayouts = Pick<FlashListRef<unknown>, 'getLayout' | 'computeVisibleIndices'>;
+
+/**
+ * Returns -1 where there is no row. Dividing by the row height would drift in a long list, because
+ * the list rounds each row to pixels and estimates the rows that it has not shown.
+ */
+export function findVisibleRowIndex(list: RowLayouts | null, contentY: number): number {
+  // `computeVisibleIndices` throws before the first layout.
+  if (!list?.getLayout(0)) {
+    return -1;
+  }
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  for (let index = startIndex; index <= endIndex; index += 1) {
+    const layout = list.getLayout(index);
+    if (layout && contentY >= layout.y && contentY < layout.y + layout.height) {
+      return index;
+    }
+  }
+  return -1;
 }

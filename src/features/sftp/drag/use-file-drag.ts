@@ -76,13 +76,21 @@ export function useDragGesture(
     };
   }
 
-  function startDrag(listPoint: Point): void {
+  function createDragState(listPoint: Point): DragState | null {
     const startPoint = geometry.convertListPoint(side, listPoint);
     const pressedEntry = source.visibleEntries[geometry.getRowIndex(side, startPoint)];
-    if (pressedEntry) {
-      const isSelected = source.selectedEntries.includes(pressedEntry);
-      const entries = isSelected ? source.selectedEntries : [pressedEntry];
-      setState((current) => current ?? { side, pressedEntry, entries, startPoint, target: null });
+    if (!pressedEntry) {
+      return null;
+    }
+    const isSelected = source.selectedEntries.includes(pressedEntry);
+    const entries = isSelected ? source.selectedEntries : [pressedEntry];
+    return { side, pressedEntry, entries, startPoint, target: null };
+  }
+
+  function startDrag(listPoint: Point): void {
+    const newState = createDragState(listPoint);
+    if (newState) {
+      setState((current) => current ?? newState);
       context.services.haptics.playEffect('selection');
     }
   }
@@ -98,10 +106,12 @@ export function useDragGesture(
 
   function endDrag(listPoint: Point, distance: number, isReleased: boolean): void {
     setState((current) => (current?.side === side ? null : current));
-    if (state?.side !== side || !isReleased) {
+    // The UI thread can see the release before the render that follows `startDrag` has reached it.
+    const endedState = state ?? createDragState(listPoint);
+    if (endedState?.side !== side || !isReleased) {
       return;
     }
-    const { entries } = state;
+    const { entries } = endedState;
     const target = findTarget(listPoint);
     if (target) {
       const { subdirectoryName } = target;

@@ -137,6 +137,18 @@ desktopTest('a rotation resizes the desktop to the physical pixels', async ({ pa
   ]);
 });
 
+desktopTest('the on-screen keyboard sends Enter as a key', async ({ page, server }) => {
+  await pressButton(page, 'Keyboard');
+  await page.getByLabel('Remote desktop input').press('Enter');
+
+  await expect
+    .poll(() => listKeys(server))
+    .toEqual([
+      [0x1c, 'down'],
+      [0x1c, 'up'],
+    ]);
+});
+
 desktopTest('a held hardware key is released when a sheet opens', async ({ page, server }) => {
   await page.keyboard.down('ShiftRight');
   await pressButton(page, 'Sessions');

@@ -152,7 +152,9 @@ function resolveWithOpenSsh(configPath: string, sshArguments: string[]): Endpoin
 /** For `ProxyJump a,b,user@c:port`, OpenSSH runs `ssh -l user -p port -J a,b c`. */
 function getJumpArguments(proxyJump: string): string[] {
   const hops = proxyJump.split(',');
-  const { username, port, hostname } = new URL(`ssh://${hops.pop()}`);
+  // `ssh -G` prints an IPv4 or IPv6 address in brackets.
+  const [, username, hostname = '', port] =
+    /^(?:(.+)@)?(\[.+\]|[^:]+)(?::(\d+))?$/.exec(hops.pop() ?? '') ?? [];
   return [
     ...(username ? ['-l', username] : []),
     ...(port ? ['-p', port] : []),

@@ -22,9 +22,6 @@ const PROTOCOLS_BY_NAME = new Map<string, Protocol>([
   ['remote desktop', 'rdp'],
 ]);
 
-/** Cell values that mean "no value" in an optional column. */
-const PLACEHOLDER_PATTERN = /^(?:-|–|—|n\/a|none|null)$/i;
-
 interface HostRow {
   lineNumber: number;
   host: ParsedHost;
@@ -71,24 +68,26 @@ function parseHostRow(table: CsvTable, row: CsvRow, isTypeProtocol: boolean): Ho
       lineNumber,
     );
   }
-  const getCell = (kind: ColumnKind): string | undefined =>
-    table.getCells(row, kind).find((cell) => !PLACEHOLDER_PATTERN.test(cell));
+  const getCell = (kind: ColumnKind): string | undefined => table.getCells(row, kind)[0];
   const toSourceValue = (text = ''): SourceValue => ({ text, lineNumber });
 
   const parts = getAddressParts(table, row);
-  const port = normalizePort(getCell('port')) ?? parts.port;
-  if (parts.port && parts.port !== port) {
-    throw new HostEntryError(
-      `The address has port ${parts.port}, but the Port column says ${quoteText(port ?? '')}.`,
-      lineNumber,
-    );
-  }
   const protocolName = getCell('protocol') ?? (isTypeProtocol ? getCell('type') : undefined);
-  const impliedProtocol = parts.protocol ?? (port === String(DEFAULT_PORTS.rdp) ? 'rdp' : 'ssh');
+  const hasRdpPort =
+    (normalizePort(getCell('port')) ?? parts.port) === String(DEFAULT_PORTS.rdp) ||
+    (getCell('rdpPort') !== undefined && getCell('sshPort') === undefined);
+  const impliedProtocol = parts.protocol ?? (hasRdpPort ? 'rdp' : 'ssh');
   const protocol = PROTOCOLS_BY_NAME.get(protocolName?.toLowerCase() ?? impliedProtocol);
   if (!protocol) {
     throw new HostEntryError(
       `The protocol ${quoteText(protocolName ?? '')} isn't supported. Use SSH, SFTP or RDP.`,
+      lineNumber,
+    );
+  }
+  const port = normalizePort(getCell('port') ?? getCell(`${protocol}Port`)) ?? parts.port;
+  if (parts.port && parts.port !== port) {
+    throw new HostEntryError(
+      `The address has port ${parts.port}, but the Port column says ${quoteText(port ?? '')}.`,
       lineNumber,
     );
   }

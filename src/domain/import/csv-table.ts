@@ -4,6 +4,8 @@ import { assertHostCount, HostFileError } from './host-file-error';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header row is searched for in this many leading rows. */
 const HEADER_SEARCH_ROW_COUNT = 50;
+/** An empty cell, or a placeholder for one. */
+const BLANK_CELL_PATTERN = /^(?:-|–|—|n\/a|none|null)?$/i;
 
 /** Normalised header names. Of several columns of one kind, the earlier name takes precedence. */
 // prettier-ignore
@@ -18,7 +20,9 @@ const HEADER_NAMES = {
     'label', 'name', 'displayname', 'connectionname', 'sessionname', 'session', 'alias',
     'nickname', 'title',
   ],
-  port: ['port', 'portnumber', 'portno', 'sshport', 'rdpport'],
+  port: ['port', 'portnumber', 'portno'],
+  sshPort: ['sshport'],
+  rdpPort: ['rdpport'],
   protocol: ['protocol', 'connectiontype'],
   type: ['type'],
   username: ['username', 'user', 'sshuser', 'sshusername', 'login', 'loginname', 'credentialusername'],
@@ -40,7 +44,7 @@ export interface CsvTable {
   header: CsvRow;
   /** The non-empty rows below the header. */
   rows: CsvRow[];
-  /** Returns the non-empty cells of `row` in columns of `kind`, in order of precedence. */
+  /** Returns the non-blank cells of `row` in columns of `kind`, in order of precedence. */
   getCells: (row: CsvRow, kind: ColumnKind) => string[];
 }
 
@@ -81,7 +85,9 @@ export function parseCsvTable(text: string, delimiter: string): CsvTable {
     header,
     rows,
     getCells: (row, kind) =>
-      (columnIndexes.get(kind) ?? []).flatMap((index) => row.cells[index] || []),
+      (columnIndexes.get(kind) ?? [])
+        .map((index) => row.cells[index] ?? '')
+        .filter((cell) => !BLANK_CELL_PATTERN.test(cell)),
   };
 }
 

@@ -18,6 +18,10 @@ describe.each(FORMATS)('readHostFile with the format %s', (format) => {
     expect(readHostFile(sample)).toMatchObject({ status: 'parsed', format, skipped: [] });
   });
 
+  it('does not report a Markdown code fence', () => {
+    expect(parseHostFile(['```text', sample, '```'].join('\n')).skipped).toEqual([]);
+  });
+
   it.each<[string, string]>([
     ['CRLF line endings', sample.replace(/\n/g, '\r\n')],
     ['CR line endings', sample.replace(/\n/g, '\r')],

@@ -16,8 +16,7 @@ export type HostFileResult =
 /** Reads an OpenSSH config, an .rdp file or a CSV. The format is detected from `text`. */
 export function readHostFile(text: string): HostFileResult {
   try {
-    // Clipboard text does not pass through `decodeText`, so it can still start with a BOM.
-    const file = parseByFormat(text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n'));
+    const file = parseByFormat(normalizeText(text));
     if (file.hosts.length === 0 && file.skipped.length === 0) {
       return { status: 'problem', message: 'This file has no hosts in it.' };
     }
@@ -29,6 +28,14 @@ export function readHostFile(text: string): HostFileResult {
     }
     throw error;
   }
+}
+
+/** Pasted text can keep a BOM or a Markdown code fence. Line numbers are preserved. */
+function normalizeText(text: string): string {
+  return text
+    .replace(/^\ufeff/, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/^```[\w-]*$/gm, '');
 }
 
 function parseByFormat(text: string): ParsedHostFile {

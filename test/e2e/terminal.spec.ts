@@ -6,14 +6,7 @@ import { storeServerHost } from '../engine/support/server-hosts';
 import { DeviceInput } from './support/device-input';
 import { test as base, expect } from './support/fixtures';
 import { getTerminal, getTerminals, type TerminalDriver } from './support/terminal';
-import {
-  activatePane,
-  dragBy,
-  getBox,
-  getKeyBar,
-  splitActivePane,
-  tapKeys,
-} from './support/workspace';
+import { dragBy, getBox, getKeyBar, splitActivePane, tapKeys } from './support/workspace';
 
 const TABLET_LANDSCAPE = { width: 1194, height: 834 };
 const TABLET_PORTRAIT = { width: 834, height: 1194 };
@@ -99,9 +92,9 @@ test('check 6: a vertical and a horizontal split give three panes with their own
   await splitActivePane(page, 'horizontally');
 
   await expect(getTerminals(page)).toHaveCount(3);
+  await getTerminal(page, 2).waitForText('$');
   const processIds = new Set<string>();
   for (const index of [0, 1, 2]) {
-    await activatePane(page, index);
     processIds.add(await readOutput(getTerminal(page, index), 'echo $$'));
   }
   expect(processIds.size).toBe(3);
@@ -119,7 +112,7 @@ test('stty size follows a split and a rotation', async ({ page, openShell }) => 
   const fullSize = await readSize(terminal);
 
   await splitActivePane(page, 'vertically');
-  await activatePane(page, 0);
+  await getTerminal(page, 1).waitForText('$');
   await pollColumns(terminal).toBeLessThan(fullSize.columns / 2);
   const splitSize = await readSize(terminal);
 
@@ -132,7 +125,7 @@ test('dragging a divider resizes the shell', async ({ page, openShell }) => {
   const terminal = await openShell();
   const fullSize = await readSize(terminal);
   await splitActivePane(page, 'vertically');
-  await activatePane(page, 0);
+  await getTerminal(page, 1).waitForText('$');
   await pollColumns(terminal).toBeLessThan(fullSize.columns / 2);
 
   await dragBy(page.getByRole('slider', { name: 'Pane width' }), { x: 200, y: 0 });

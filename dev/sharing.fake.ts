@@ -3,6 +3,7 @@ import type { Sharing } from '@/services/sharing';
 export class FakeSharing implements Sharing {
   readonly sharedTexts: string[] = [];
   readonly sharedPaths: string[] = [];
+  readonly sharedTextFiles: { fileName: string; text: string }[] = [];
   readonly openedUrls: string[] = [];
 
   async shareText(text: string): Promise<void> {
@@ -11,6 +12,10 @@ export class FakeSharing implements Sharing {
 
   async shareFile(path: string): Promise<void> {
     this.sharedPaths.push(path);
+  }
+
+  async shareTextFile(fileName: string, text: string): Promise<void> {
+    this.sharedTextFiles.push({ fileName, text });
   }
 
   async openUrl(url: string): Promise<void> {

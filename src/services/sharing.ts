@@ -3,5 +3,7 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   /** `path` is an absolute file system path, not a URI. */
   shareFile(path: string): Promise<void>;
+  /** Shares `text` as a UTF-8 file named `fileName`. */
+  shareTextFile(fileName: string, text: string): Promise<void>;
   openUrl(url: string): Promise<void>;
 }

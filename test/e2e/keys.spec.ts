@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
-import { chooseKeyFile, generateKey, openNewKeySheet } from './support/keys';
+import { chooseFile } from './support/import';
+import { generateKey, openNewKeySheet } from './support/keys';
 
 const PASSPHRASE = 'correct horse';
 
@@ -40,7 +41,7 @@ test('an encrypted key file imports once the passphrase is right', async ({ page
   const { privateKey, publicKeyLine } = createEncryptedKey();
   const passphraseField = page.getByLabel('Passphrase', { exact: true });
   await openNewKeySheet(page, 'Import a key');
-  await chooseKeyFile(page, 'id_ed25519', privateKey);
+  await chooseFile(page, 'id_ed25519', privateKey);
 
   await passphraseField.fill('wrong');
   await passphraseField.press('Enter');
@@ -54,7 +55,7 @@ test('an encrypted key file imports once the passphrase is right', async ({ page
 test('a public key file is refused with the reason', async ({ page }) => {
   await openNewKeySheet(page, 'Import a key');
 
-  await chooseKeyFile(page, 'id_ed25519.pub', createEncryptedKey().publicKeyLine);
+  await chooseFile(page, 'id_ed25519.pub', createEncryptedKey().publicKeyLine);
 
   await expect(page.getByRole('alert')).toContainText('This is a public key');
 });

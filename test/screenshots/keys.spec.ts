@@ -5,7 +5,7 @@ import { generateKey, importKey } from '@/state/keys';
 import { getStorageKey } from '@/state/storage/collection';
 import { createFakePrivateKey } from '../../dev/key-tool.fake';
 import { expect, test } from '../e2e/support/fixtures';
-import { chooseKeyFile } from '../e2e/support/keys';
+import { chooseFile } from '../e2e/support/import';
 import { createTestHost, storeTestRecords } from '../support/test-records';
 import { storeTestTrustRecords } from '../support/test-trust-records';
 import { capture } from './support/capture';
@@ -38,16 +38,16 @@ test('no keys, and adding one', async ({ page, openApp }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Import a key');
-  await chooseKeyFile(page, 'work.ppk', 'PuTTY-User-Key-File-3: ssh-ed25519');
+  await chooseFile(page, 'work.ppk', 'PuTTY-User-Key-File-3: ssh-ed25519');
   await expect(page.getByText('This is a PuTTY key')).toBeVisible();
   await capture(page, 'keys-import-problem');
 
-  await chooseKeyFile(page, 'id_ed25519', createFakePrivateKey());
+  await chooseFile(page, 'id_ed25519', createFakePrivateKey());
   await expect(page.getByText('ED25519 fingerprint')).toBeVisible();
   await capture(page, 'keys-import-name');
   await pressButton(page, 'Back');
 
-  await chooseKeyFile(page, 'id_rsa', createFakePrivateKey({ passphrase: 'secret' }));
+  await chooseFile(page, 'id_rsa', createFakePrivateKey({ passphrase: 'secret' }));
   await page.getByLabel('Passphrase', { exact: true }).fill('wrong');
   await pressButton(page, 'Import');
   await expect(page.getByText('Wrong passphrase')).toBeVisible();

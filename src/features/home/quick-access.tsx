@@ -1,4 +1,5 @@
 import { atom, useAtomValue } from 'jotai';
+import Import from 'lucide-react-native/icons/import';
 import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Section } from '@/components/ui/section';
 import { listQuickAccessHosts } from '@/domain/quick-access';
-import { requestHostEditor } from '@/sessions/feature-prompts';
+import { requestHostEditor, requestImport } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { HostColumns } from './host-columns';
@@ -30,6 +31,12 @@ export function QuickAccess({ contentWidth }: { contentWidth: number }): ReactEl
           title="Add your first host"
           icon={Plus}
           onPress={() => void requestHostEditor(context, { mode: 'new' })}
+        />
+        <Button
+          title="Import from a file"
+          variant="plain"
+          icon={Import}
+          onPress={() => void requestImport(context)}
         />
       </EmptyState>
     );

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -9,6 +10,7 @@ import type { ComponentType } from 'react';
 import type { IconComponent } from '@/components/ui/icon';
 import { THEMES } from '@/theme/themes';
 import { TILE_COLORS } from '@/theme/tokens';
+import { BackupSettings } from '../import/backup-settings';
 import { SecuritySettings } from '../lock/security-settings';
 import { LicenceSettings } from '../paywall/licence-settings';
 import { AppearanceSettings } from './appearance-settings';
@@ -76,6 +78,16 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       Scrollback: 'history lines buffer',
       'Keep screen awake': 'sleep display',
       'Option as Meta': 'alt hardware keyboard emacs',
+    },
+  },
+  {
+    title: 'Import and backup',
+    icon: Archive,
+    color: TILE_COLORS.teal,
+    Content: BackupSettings,
+    rowKeywords: {
+      'Import from a file': 'openssh config csv spreadsheet rdp restore clipboard',
+      'Export a backup': 'save share move transfer',
     },
   },
   LICENCE_SECTION,

@@ -7,6 +7,8 @@ import { isLockedAtom } from '@/state/lock/lock-record';
 import { ConnectionPromptLayer } from '../connection/connection-prompt-layer';
 import { HostEditorLayer } from '../hosts/host-editor-layer';
 import { HostPickerLayer } from '../hosts/host-picker-layer';
+import { InstallKeyLayer } from '../keys/install-key-layer';
+import { ImportLayer } from '../import/import-layer';
 import { NewKeyLayer } from '../keys/new-key-layer';
 import { LockGate } from '../lock/lock-gate';
 import { PaywallLayer } from '../paywall/paywall-layer';
@@ -46,7 +48,9 @@ export function AppLayers({ routes }: AppLayersProps): ReactElement {
         <TransferPromptLayer />
         <HostEditorLayer />
         <HostPickerLayer />
+        <ImportLayer />
         <NewKeyLayer />
+        <InstallKeyLayer />
         <PaywallLayer />
       </OverlayHost>
     </LockGate>

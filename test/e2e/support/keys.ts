@@ -24,12 +24,3 @@ export async function generateKey(
   await expect(page.getByRole('heading', { name })).toBeVisible({ timeout: 0 });
   return page.getByText(/^ssh-\S+ AAAA/).innerText();
 }
-
-/** Answers the import sheet's file picker with `content`. */
-export async function chooseKeyFile(page: Page, name: string, content: string): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from Files' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-}

@@ -16,11 +16,13 @@ import { useTheme } from '@/theme/theme-context';
 import { TILE_COLORS } from '@/theme/tokens';
 
 interface KeyRowProps {
+  title?: string;
+  subtitle?: string;
   keyId: string | null;
   onSelect: (keyId: string | null) => void;
 }
 
-export function KeyRow({ keyId, onSelect }: KeyRowProps): ReactElement {
+export function KeyRow({ title = 'Key', subtitle, keyId, onSelect }: KeyRowProps): ReactElement {
   const context = useAppContext();
   const { colors } = useTheme();
   const keys = useAtomValue(keysAtom);
@@ -38,7 +40,8 @@ export function KeyRow({ keyId, onSelect }: KeyRowProps): ReactElement {
   return (
     <>
       <Row
-        title="Key"
+        title={title}
+        subtitle={subtitle}
         value={currentKey ? `${currentKey.name} · ${getAlgorithmLabel(currentKey.type)}` : 'Choose'}
         hasChevron
         onPress={() => setIsOpen(true)}

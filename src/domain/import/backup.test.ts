@@ -1,0 +1,46 @@
+import { decodeBackup, encodeBackup } from './backup';
+import fixture from './backup-v1.fixture.json';
+
+const [gate] = fixture.hosts;
+
+function decodeWithChanges(changes: object) {
+  return decodeBackup(JSON.stringify({ ...fixture, ...changes }));
+}
+
+function createProblemMatcher(text: string) {
+  return { status: 'problem', message: expect.stringContaining(text) };
+}
+
+test('a version 1 backup decodes without loss', () => {
+  expect(decodeWithChanges({})).toEqual({ status: 'parsed', contents: fixture });
+});
+
+test('encoding writes the version 1 format', () => {
+  const result = decodeWithChanges({});
+  if (result.status !== 'parsed') {
+    throw new Error(result.message);
+  }
+  expect(JSON.parse(encodeBackup(result.contents, fixture.exportedAt))).toEqual(fixture);
+});
+
+test('a truncated file is refused', () => {
+  expect(decodeBackup(JSON.stringify(fixture).slice(0, -20))).toEqual(
+    createProblemMatcher('incomplete'),
+  );
+});
+
+test.each([
+  ['a newer version', { version: 2, hosts: null }, 'Update the app'],
+  ['other JSON', { format: undefined }, 'isn’t a Fairlead backup'],
+  ['10,001 hosts', { hosts: Array(10_001).fill({}) }, '10,000 hosts'],
+  ['an invalid port', { hosts: [{ ...gate, port: 0 }] }, 'hosts.0.port'],
+  ['a repeated id', { hosts: [gate, gate] }, '“hosts”'],
+  ['a second command line', { hosts: [{ ...gate, startupCommand: 'ls\rid' }] }, 'startupCommand'],
+  [
+    'a remote image',
+    { images: [{ ...fixture.images[0], dataUri: 'https://example.com/a.png' }] },
+    'images.0.dataUri',
+  ],
+])('a backup with %s is refused', (_name, changes, expectedText) => {
+  expect(decodeWithChanges(changes)).toEqual(createProblemMatcher(expectedText));
+});

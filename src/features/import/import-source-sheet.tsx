@@ -1,0 +1,78 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { Sheet } from '@/components/ui/sheet';
+import { useLayout } from '@/components/ui/use-layout';
+import { useAppContext } from '@/state/app-context';
+import { readImport, type ImportFile, type ImportSource } from '@/state/read-import';
+import { IMPORT_FORMATS } from './import-formats';
+
+interface ImportSourceSheetProps {
+  onRead: (file: ImportFile) => void;
+  onClose: () => void;
+}
+
+export function ImportSourceSheet({ onRead, onClose }: ImportSourceSheetProps): ReactElement {
+  const context = useAppContext();
+  const { isShort } = useLayout();
+  const [pendingSource, setPendingSource] = useState<ImportSource | null>(null);
+  const [problemMessage, setProblemMessage] = useState<string | null>(null);
+
+  async function readSource(source: ImportSource): Promise<void> {
+    setPendingSource(source);
+    const result = await readImport(context, source);
+    setPendingSource(null);
+    setProblemMessage(result.status === 'problem' ? result.message : null);
+    if (result.status === 'read') {
+      onRead(result.file);
+    }
+  }
+
+  return (
+    <Sheet
+      title="Import hosts"
+      subtitle="You see a preview first. Nothing you have is replaced."
+      onClose={onClose}
+    >
+      {problemMessage !== null && (
+        <Notice tone="destructive" title="Nothing was imported" message={problemMessage} />
+      )}
+      {!isShort && (
+        <Card>
+          {Object.values(IMPORT_FORMATS).map(({ title, hint, icon, color }) => (
+            <Row
+              key={title}
+              title={title}
+              subtitle={hint}
+              leading={<IconTile icon={icon} color={color} size={32} />}
+            />
+          ))}
+        </Card>
+      )}
+      <View className="gap-2">
+        <Button
+          title="Choose from Files"
+          icon={FolderOpen}
+          isBusy={pendingSource === 'file'}
+          disabled={pendingSource === 'clipboard'}
+          onPress={() => void readSource('file')}
+        />
+        <Button
+          title="Paste from clipboard"
+          variant="tinted"
+          icon={ClipboardPaste}
+          isBusy={pendingSource === 'clipboard'}
+          disabled={pendingSource === 'file'}
+          onPress={() => void readSource('clipboard')}
+        />
+        <Button title="Cancel" variant="secondary" onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}

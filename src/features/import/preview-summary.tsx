@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row } from '@/components/ui/row';
+import { Text, type TextTone } from '@/components/ui/text';
+import type { ImportPlan } from '@/domain/import/import-plan';
+import type { ImportFile } from '@/state/read-import';
+import { IMPORT_FORMATS } from './import-formats';
+
+interface PreviewSummaryProps {
+  file: ImportFile;
+  plan: ImportPlan;
+  /** Notices under the card. */
+  children: ReactNode;
+}
+
+export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): ReactElement {
+  const { title, icon, color } = IMPORT_FORMATS[file.format];
+  return (
+    <View className="gap-3">
+      <Card>
+        <Row
+          title={file.fileName ?? 'From the clipboard'}
+          subtitle={title}
+          leading={<IconTile icon={icon} color={color} />}
+        />
+        <View className="flex-row px-2 py-3">
+          <Total title="New" count={plan.newHosts.size} tone="success" />
+          <Total title="Already here" count={plan.existingHosts.length} tone="foreground" />
+          <Total title="Skipped" count={file.skipped.length} tone="warning" />
+        </View>
+      </Card>
+      {children}
+    </View>
+  );
+}
+
+interface TotalProps {
+  title: string;
+  count: number;
+  tone: TextTone;
+}
+
+function Total({ title, count, tone }: TotalProps): ReactElement {
+  return (
+    <View accessible className="flex-1 items-center">
+      <Text variant="title" tone={count > 0 ? tone : 'muted'}>
+        {count.toLocaleString('en-GB')}
+      </Text>
+      <Text variant="caption" tone="muted" className="text-center">
+        {title}
+      </Text>
+    </View>
+  );
+}

@@ -16,25 +16,25 @@ interface ImportFormat {
 export const IMPORT_FORMATS: Record<ImportFile['format'], ImportFormat> = {
   sshConfig: {
     title: 'OpenSSH config',
-    hint: '~/.ssh/config, with jump hosts',
+    hint: 'With jump hosts',
     icon: SquareTerminal,
     color: TILE_COLORS.slate,
   },
   csv: {
     title: 'Spreadsheet',
-    hint: 'CSV with an Address column',
+    hint: 'CSV, with folders',
     icon: Table,
     color: TILE_COLORS.green,
   },
   rdp: {
-    title: 'Remote Desktop file',
-    hint: '.rdp, as Windows saves it',
+    title: 'Remote Desktop',
+    hint: 'An .rdp file',
     icon: Monitor,
     color: TILE_COLORS.blue,
   },
   backup: {
     title: 'Fairlead backup',
-    hint: 'From this or another device',
+    hint: 'From any device',
     icon: Archive,
     color: TILE_COLORS.purple,
   },

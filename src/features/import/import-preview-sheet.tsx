@@ -14,7 +14,7 @@ import { FREE_HOST_LIMIT } from '@/state/host-limit';
 import type { ImportFile } from '@/state/read-import';
 import { retryAfterUpgrade } from '../hosts/retry-after-upgrade';
 import { useFailureToast } from '../hosts/use-failure-toast';
-import { formatCounts, listPreviewItems } from './preview-items';
+import { countSkippedItems, formatCounts, listPreviewItems } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import { useImportPreview } from './use-import-preview';
@@ -90,8 +90,8 @@ export function ImportPreviewSheet({ file, onClose }: ImportPreviewSheetProps): 
         <Notice
           title="Nothing to add"
           message={
-            file.skipped.length > 0
-              ? 'To import what was skipped, fix the lines below and choose the file again.'
+            countSkippedItems(plan, file.skipped) > 0
+              ? 'Everything in this file is already here or was skipped. The reasons are below.'
               : 'You already have everything in this file.'
           }
         />

@@ -3,11 +3,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useLayout } from '@/components/ui/use-layout';
 import { useAppContext } from '@/state/app-context';
 import { readImport, type ImportFile, type ImportSource } from '@/state/read-import';
@@ -44,16 +43,21 @@ export function ImportSourceSheet({ onRead, onClose }: ImportSourceSheetProps): 
         <Notice tone="destructive" title="Nothing was imported" message={problemMessage} />
       )}
       {!isShort && (
-        <Card>
+        <View className="flex-row flex-wrap gap-y-4 py-1">
           {Object.values(IMPORT_FORMATS).map(({ title, hint, icon, color }) => (
-            <Row
-              key={title}
-              title={title}
-              subtitle={hint}
-              leading={<IconTile icon={icon} color={color} size={32} />}
-            />
+            <View key={title} className="w-1/2 flex-row gap-2.5 pr-2">
+              <IconTile icon={icon} color={color} size={32} />
+              <View className="flex-1">
+                <Text variant="footnote" className="font-semibold">
+                  {title}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {hint}
+                </Text>
+              </View>
+            </View>
           ))}
-        </Card>
+        </View>
       )}
       <View className="gap-2">
         <Button

@@ -108,6 +108,12 @@ export function listPreviewItems(plan: ImportPlan, skipped: SkippedEntry[]): Pre
     ]);
 }
 
+/** Counts the skipped entries of a host file and the skipped trust records of a backup. */
+export function countSkippedItems(plan: ImportPlan, skipped: SkippedEntry[]): number {
+  const trustRecords = [...plan.knownHosts, ...plan.rdpCertPins];
+  return skipped.length + trustRecords.filter(({ status }) => status in SKIP_REASONS).length;
+}
+
 /** Formats the non-zero counts, such as `3 folders, 1 snippet`. */
 export function formatCounts(countsByNoun: Record<string, number>): string {
   return Object.entries(countsByNoun)

@@ -7,6 +7,7 @@ import { Text, type TextTone } from '@/components/ui/text';
 import type { ImportPlan } from '@/domain/import/import-plan';
 import type { ImportFile } from '@/state/read-import';
 import { IMPORT_FORMATS } from './import-formats';
+import { countSkippedItems } from './preview-items';
 
 interface PreviewSummaryProps {
   file: ImportFile;
@@ -26,9 +27,9 @@ export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): R
           leading={<IconTile icon={icon} color={color} />}
         />
         <View className="flex-row px-2 py-3">
-          <Total title="New" count={plan.newHosts.size} tone="success" />
+          <Total title="New hosts" count={plan.newHosts.size} tone="success" />
           <Total title="Already here" count={plan.existingHosts.length} tone="foreground" />
-          <Total title="Skipped" count={file.skipped.length} tone="warning" />
+          <Total title="Skipped" count={countSkippedItems(plan, file.skipped)} tone="warning" />
         </View>
       </Card>
       {children}

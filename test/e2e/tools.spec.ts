@@ -2,10 +2,13 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import type { AppContext } from '@/state/app-context';
+import { saveHostPassword } from '@/state/hosts';
 import { saveSnippet } from '@/state/snippets';
 import type { ServerGroup } from '../../dev/servers/server-group';
 import type { SshServerOptions } from '../../dev/servers/ssh-server';
+import { REJECTED_PASSWORD } from '../../dev/ssh-server.fake';
 import { storeServerHost } from '../engine/support/server-hosts';
+import { storeTrustedHost } from '../support/fake-hosts';
 import { expect, test } from './support/fixtures';
 import { chooseMenuAction } from './support/hosts';
 import { generateKey } from './support/keys';
@@ -73,6 +76,27 @@ test('a host whose server refuses keys keeps its password', async ({ page, openA
   await chooseMenuAction(page, 'web', 'Edit');
   await expect(page.getByRole('radio', { name: 'Password' })).toBeChecked();
   expect(web.readLog().match(/Accepted \w+/g)).toEqual(['Accepted password']);
+});
+
+test('retrying an installation asks for a password that was rejected', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/hosts',
+    seed: async (context) => {
+      await storeTrustedHost(context, { id: 'web' });
+      await saveHostPassword(context, 'web', REJECTED_PASSWORD);
+    },
+  });
+  await generateKey(page, 'Work key');
+  const sheet = await installFromKeyDetail(page);
+
+  await getButton(sheet, 'Try again').click();
+  await page.getByLabel('Password', { exact: true }).fill('correct');
+  await getButton(page, 'Sign in').click();
+
+  await expect(sheet).toContainText('Key installed');
 });
 
 test('a new snippet of several lines runs', async ({ page, openApp, servers }) => {

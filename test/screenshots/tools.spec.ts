@@ -79,7 +79,12 @@ test('key installation', async ({ page, openApp }) => {
   await expect(page.getByText('Couldn’t add the key')).toBeVisible();
   await capture(page, 'key-install-denied');
 
-  await configureServers(page, { keyInstallation: 'allowed' });
+  await configureServers(page, { allowsForwarding: false });
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Edit bastion')).toBeVisible();
+  await capture(page, 'key-install-unreachable');
+
+  await configureServers(page, { allowsForwarding: true, keyInstallation: 'allowed' });
   await getButton(page, 'Try again').click();
   await expect(page.getByText('Key installed')).toBeVisible();
   await capture(page, 'key-install-done');

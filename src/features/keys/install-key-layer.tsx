@@ -15,7 +15,7 @@ export function InstallKeyLayer(): ReactElement | null {
   return (
     <InstallKeySheet
       key={prompt.id}
-      host={prompt.request.host}
+      initialHost={prompt.request.host}
       initialKeyId={prompt.request.keyId ?? soleKey?.id ?? null}
       onClose={() => prompt.respond(null)}
     />

@@ -1,39 +1,48 @@
 import { useAtomValue } from 'jotai';
-import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { HostIcon } from '@/components/host-icon';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { getHostName, type Host } from '@/domain/host';
 import { getHostSubtitle } from '@/domain/host-subtitle';
+import { describeFailure } from '@/sessions/connection/failure-text';
+import type { InstallationResult } from '@/sessions/keys/install-key';
 import { hostsAtom, keysAtom } from '@/state/collections';
 import { KeyRow } from '../hosts/editor/key-row';
+import { InstallationOutcome } from './installation-outcome';
 import { InstallationSteps } from './installation-steps';
-import { describeInstallation } from './installation-text';
-import { MonoField } from './mono-field';
-import { useKeyActions } from './use-key-actions';
 import { useKeyInstallation } from './use-key-installation';
 
-const MAX_SERVER_LINE_COUNT = 4;
-
 interface InstallKeySheetProps {
-  host: Host;
+  initialHost: Host;
   initialKeyId: string | null;
   onClose: () => void;
 }
 
+/** Returns true if `result` is the rejection of the password that `host` still has saved. */
+function hasRejectedPassword(result: InstallationResult | null | undefined, host: Host): boolean {
+  if (result?.status !== 'connectionFailed') {
+    return false;
+  }
+  const { fix, faultHopIndex } = describeFailure(result.failure, result.hosts);
+  const faultHost = result.hosts[faultHopIndex];
+  // After one prompted retry, the attempt's secretRef is null.
+  const isSamePassword = faultHost?.secretRef === null || faultHost?.secretRef === host.secretRef;
+  return fix === 'enterPassword' && faultHost?.id === host.id && isSamePassword;
+}
+
 export function InstallKeySheet({
-  host,
+  initialHost,
   initialKeyId,
   onClose,
 }: InstallKeySheetProps): ReactElement {
   const hosts = useAtomValue(hostsAtom);
+  // The record can change between attempts.
+  const host = hosts.get(initialHost.id) ?? initialHost;
   const keys = useAtomValue(keysAtom);
-  const { copyPublicKey } = useKeyActions();
   const { installation, startInstallation, cancelInstallation } = useKeyInstallation();
   const [keyId, setKeyId] = useState(initialKeyId);
   const key = keyId === null ? undefined : keys.get(keyId);
@@ -43,8 +52,9 @@ export function InstallKeySheet({
 
   function handleInstall(): void {
     if (key) {
-      // An earlier attempt may have saved the host's password.
-      void startInstallation(hosts.get(host.id) ?? host, key);
+      // Without secretRef, the sign-in asks for the password instead of resending a rejected one.
+      const signInHost = hasRejectedPassword(result, host) ? { ...host, secretRef: null } : host;
+      void startInstallation(signInHost, key);
     }
   }
 
@@ -63,27 +73,13 @@ export function InstallKeySheet({
         )}
       </Card>
       <InstallationSteps installation={installation} />
-      {installation && result && (
-        <Notice {...describeInstallation(result, installation.step, hostName)}>
-          {result.status === 'commandFailed' && key && (
-            <Button
-              title="Copy public key"
-              variant="secondary"
-              size="small"
-              icon={Copy}
-              onPress={() => copyPublicKey(key)}
-            />
-          )}
-        </Notice>
-      )}
-      {result?.status === 'commandFailed' && result.serverText !== '' && (
-        <Card>
-          <MonoField
-            label="The server said"
-            value={result.serverText}
-            maxLineCount={MAX_SERVER_LINE_COUNT}
-          />
-        </Card>
+      {installation && result && key && (
+        <InstallationOutcome
+          result={result}
+          step={installation.step}
+          hostName={hostName}
+          sshKey={key}
+        />
       )}
       {result?.status === 'installed' ? (
         <Button title="Done" onPress={onClose} />

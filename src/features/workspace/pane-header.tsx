@@ -38,7 +38,7 @@ export function PaneHeader({ session, tab, receivesBroadcast }: PaneHeaderProps)
       <Pressable
         role="button"
         onPress={() => activatePane(context, session.id)}
-        className="h-full flex-1 flex-row items-center gap-2 overflow-hidden pl-3 pr-1 active:opacity-70"
+        className="h-full flex-1 flex-row items-center gap-2 overflow-hidden pl-4 pr-1 active:opacity-70"
       >
         {receivesBroadcast ? (
           <RadioTower size={15} color={colors.warning} />

@@ -20,7 +20,7 @@ export const COMMAND_TIMEOUT_MS = 20_000;
 export const INSTALLATION_STEPS = ['signIn', 'authorize', 'verify', 'switch'] as const;
 export type InstallationStep = (typeof INSTALLATION_STEPS)[number];
 
-export type InstallationFailure =
+type InstallationFailure =
   | { status: 'cancelled' | 'commandTimeout' | 'keyNotAccepted' | 'saveFailed' }
   | { status: 'commandFailed'; serverText: string }
   /** `hosts` holds the jump hosts in connection order, then the target. */

@@ -1,0 +1,75 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { getHostName } from '@/domain/host';
+import type { SshKey } from '@/domain/ssh-key';
+import { describeFailure } from '@/sessions/connection/failure-text';
+import { requestHostEditor } from '@/sessions/feature-prompts';
+import type { InstallationResult, InstallationStep } from '@/sessions/keys/install-key';
+import { useAppContext } from '@/state/app-context';
+import { describeInstallation } from './installation-text';
+import { MonoField } from './mono-field';
+import { useKeyActions } from './use-key-actions';
+
+const MAX_SERVER_LINE_COUNT = 4;
+
+interface InstallationOutcomeProps {
+  result: InstallationResult;
+  step: InstallationStep;
+  hostName: string;
+  sshKey: SshKey;
+}
+
+export function InstallationOutcome({
+  result,
+  step,
+  hostName,
+  sshKey,
+}: InstallationOutcomeProps): ReactElement {
+  const context = useAppContext();
+  const { copyPublicKey } = useKeyActions();
+  const text = describeInstallation(result, step, hostName);
+
+  if (result.status === 'commandFailed') {
+    return (
+      <>
+        <Notice {...text}>
+          <Button
+            title="Copy public key"
+            variant="secondary"
+            size="small"
+            icon={Copy}
+            onPress={() => copyPublicKey(sshKey)}
+          />
+        </Notice>
+        {result.serverText !== '' && (
+          <Card>
+            <MonoField
+              label="The server said"
+              value={result.serverText}
+              maxLineCount={MAX_SERVER_LINE_COUNT}
+            />
+          </Card>
+        )}
+      </>
+    );
+  }
+
+  const faultHost =
+    result.status === 'connectionFailed' &&
+    result.hosts[describeFailure(result.failure, result.hosts).faultHopIndex];
+  return (
+    <Notice {...text}>
+      {faultHost && (
+        <Button
+          title={`Edit ${getHostName(faultHost)}`}
+          variant="secondary"
+          size="small"
+          onPress={() => void requestHostEditor(context, { mode: 'edit', hostId: faultHost.id })}
+        />
+      )}
+    </Notice>
+  );
+}

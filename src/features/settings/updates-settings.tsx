@@ -13,6 +13,7 @@ const RELEASE_NOTES = [
   { title: 'SSH', subtitle: 'Tabs, splits and a key bar, through up to three jump hosts' },
   { title: 'SFTP', subtitle: 'Two panes and a transfer queue that keeps your old file safe' },
   { title: 'Remote Desktop', subtitle: 'Windows at native resolution, with a pinned certificate' },
+  { title: 'Daily tools', subtitle: 'Import, backup, snippets and key installation' },
   { title: 'Your hosts', subtitle: 'Folders, icons, search, 13 themes and an app lock' },
 ];
 

@@ -81,7 +81,7 @@ test('key installation', async ({ page, openApp }) => {
 
   await configureServers(page, { allowsForwarding: false });
   await getButton(page, 'Try again').click();
-  await expect(getButton(page, 'Edit bastion')).toBeVisible();
+  await expect(getButton(page, 'Edit web-01')).toBeVisible();
   await capture(page, 'key-install-unreachable');
 
   await configureServers(page, { allowsForwarding: true, keyInstallation: 'allowed' });

@@ -5,7 +5,6 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { getHostName } from '@/domain/host';
 import type { SshKey } from '@/domain/ssh-key';
-import { describeFailure } from '@/sessions/connection/failure-text';
 import { requestHostEditor } from '@/sessions/feature-prompts';
 import type { InstallationResult, InstallationStep } from '@/sessions/keys/install-key';
 import { useAppContext } from '@/state/app-context';
@@ -57,17 +56,15 @@ export function InstallationOutcome({
     );
   }
 
-  const faultHost =
-    result.status === 'connectionFailed' &&
-    result.hosts[describeFailure(result.failure, result.hosts).faultHopIndex];
+  const failedHost = result.status === 'connectionFailed' && result.hosts[result.failure.hopIndex];
   return (
     <Notice {...text}>
-      {faultHost && (
+      {failedHost && (
         <Button
-          title={`Edit ${getHostName(faultHost)}`}
+          title={`Edit ${getHostName(failedHost)}`}
           variant="secondary"
           size="small"
-          onPress={() => void requestHostEditor(context, { mode: 'edit', hostId: faultHost.id })}
+          onPress={() => void requestHostEditor(context, { mode: 'edit', hostId: failedHost.id })}
         />
       )}
     </Notice>

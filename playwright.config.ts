@@ -6,6 +6,8 @@ import { listScreenVariants, SCREEN_SIZES } from './test/screenshots/support/scr
 export default defineConfig({
   globalSetup: './test/e2e/support/serve-dev-entry.ts',
   forbidOnly: Boolean(process.env.CI),
+  // The report names a test that passed only on its second try as flaky.
+  retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,
@@ -27,6 +29,8 @@ export default defineConfig({
     ...listScreenVariants().map(({ name, viewport, colorScheme }) => ({
       name: `screenshots-${name}`,
       testDir: 'test/screenshots',
+      // A chosen theme ignores the colour scheme, so one scheme is enough.
+      testIgnore: colorScheme === 'light' ? 'themes.spec.ts' : [],
       metadata: { variantName: name },
       use: { viewport, colorScheme },
     })),

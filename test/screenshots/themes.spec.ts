@@ -5,8 +5,6 @@ import { capture } from './support/capture';
 
 const TIMEOUT_MS = 300_000;
 
-test.skip(({ colorScheme }) => colorScheme === 'light', 'A chosen theme ignores the scheme');
-
 test('Settings, Home and a terminal in every theme', async ({ page, openApp }) => {
   test.setTimeout(TIMEOUT_MS);
   const showTab = (name: string) => page.getByRole('tab', { name, exact: true }).click();

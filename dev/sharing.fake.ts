@@ -18,6 +18,10 @@ export class FakeSharing implements Sharing {
     this.sharedTextFiles.push({ fileName, text });
   }
 
+  async deleteSharedTextFiles(): Promise<void> {
+    this.sharedTextFiles.length = 0;
+  }
+
   async openUrl(url: string): Promise<void> {
     this.openedUrls.push(url);
   }

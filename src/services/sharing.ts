@@ -5,5 +5,7 @@ export interface Sharing {
   shareFile(path: string): Promise<void>;
   /** Shares `text` as a UTF-8 file named `fileName`. */
   shareTextFile(fileName: string, text: string): Promise<void>;
+  /** Deletes what `shareTextFile` left in the app's cache. */
+  deleteSharedTextFiles(): Promise<void>;
   openUrl(url: string): Promise<void>;
 }

@@ -12,7 +12,8 @@ export async function eraseApp(context: AppContext): Promise<void> {
   }
   cancelFeaturePrompts(context);
   // The lock goes last, so that a failure leaves no document unprotected.
-  const { fileSystem } = context.services;
+  const { fileSystem, sharing } = context.services;
+  await sharing.deleteSharedTextFiles();
   await deleteContents({ files: fileSystem, side: 'local' }, fileSystem.documentsDirectory);
   await eraseAllData(context);
 }

@@ -62,6 +62,14 @@ describe('loadState', () => {
 });
 
 describe('deleteOrphans', () => {
+  it('deletes the backup that an earlier run shared', async () => {
+    await context.services.sharing.shareTextFile('backup.json', '{}');
+
+    await restartApp();
+
+    expect(context.services.sharing.sharedTextFiles).toEqual([]);
+  });
+
   it('deletes a secret that an interrupted deletion left', async () => {
     await saveHost(context, createTestDraft({ password: 'hunter2' }));
     jest.spyOn(context.services.keychain, 'removeItem').mockRejectedValueOnce(new Error('busy'));

@@ -37,12 +37,13 @@ export async function loadState(context: AppContext, colorScheme: 'dark' | 'ligh
   await initializeSettings(context, colorScheme);
 }
 
-/** Deletes the secrets and images that no record refers to. No screen needs to wait for it. */
+/** Deletes unreferenced secrets and images, and the last shared backup. No screen waits for it. */
 export async function deleteOrphans(context: AppContext): Promise<void> {
   // If this fails, the next launch tries again.
   await enqueueWrite(context, () => deleteOrphanedSecrets(context, COLLECTIONS)).catch(
     () => undefined,
   );
+  await context.services.sharing.deleteSharedTextFiles().catch(() => undefined);
   await deleteUnusedImages(context);
 }
 

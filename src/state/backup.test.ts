@@ -1,4 +1,5 @@
 import { formatFolderPath } from '@/domain/folder-hierarchy';
+import { listTreeRows } from '@/domain/host-tree';
 import fixture from '@/domain/import/backup-v1.fixture.json';
 import { grantPro } from '../../test/support/grant-pro';
 import { importText } from '../../test/support/import-text';
@@ -165,6 +166,27 @@ describe('importBackup', () => {
     await importText(context, JSON.stringify({ ...fixture, hosts }));
 
     expect(findHost(context, 'gate')).toMatchObject({ secretRef: null, keyId: null });
+  });
+
+  test('keeps a stored host whose id the file reuses', async () => {
+    const context = createTestContext();
+    const storedHost = createTestHost({ id: 'gate', address: '10.9.9.9' });
+    await storeTestRecords(context, { hosts: [storedHost] });
+
+    await importText(context, BACKUP_TEXT);
+
+    expect(context.store.get(hostsAtom).get('gate')).toEqual(storedHost);
+  });
+
+  test('lists every record of a file with a folder cycle and a jump cycle', async () => {
+    const context = createTestContext();
+    const folders = [{ ...fixture.folders[0], parentId: 'office' }, fixture.folders[1]];
+    const hosts = [{ ...fixture.hosts[0], jumpHostId: 'gate' }, fixture.hosts[1]];
+
+    await importText(context, JSON.stringify({ ...fixture, folders, hosts }));
+
+    const stored = context.store.get(storedRecordsAtom);
+    expect(listTreeRows([...stored.hosts.values()], stored.folders)).toHaveLength(4);
   });
 
   test('never replaces a stored host key or pin', async () => {

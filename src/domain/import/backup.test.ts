@@ -7,6 +7,14 @@ function decodeWithChanges(changes: object) {
   return decodeBackup(JSON.stringify({ ...fixture, ...changes }));
 }
 
+function createChain(record: object | undefined, parentField: string, length: number): object[] {
+  return Array.from({ length }, (_, index) => ({
+    ...record,
+    id: String(index),
+    [parentField]: index === 0 ? null : String(index - 1),
+  }));
+}
+
 function createProblemMatcher(text: string) {
   return { status: 'problem', message: expect.stringContaining(text) };
 }
@@ -34,6 +42,8 @@ test.each([
   ['other JSON', { format: undefined }, 'isn’t a Fairlead backup'],
   ['10,001 hosts', { hosts: Array(10_001).fill({}) }, '10,000 hosts'],
   ['an invalid port', { hosts: [{ ...gate, port: 0 }] }, 'hosts.0.port'],
+  ['101 nested folders', { folders: createChain(fixture.folders[0], 'parentId', 101) }, 'nested'],
+  ['101 chained hosts', { hosts: createChain(gate, 'jumpHostId', 101) }, 'jump hosts'],
   ['a repeated id', { hosts: [gate, gate] }, '“hosts”'],
   ['a second command line', { hosts: [{ ...gate, startupCommand: 'ls\rid' }] }, 'startupCommand'],
   [

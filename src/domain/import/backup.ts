@@ -15,6 +15,8 @@ export const MAX_IMPORT_BYTE_COUNT = 10 * 1024 * 1024;
 const BACKUP_FORMAT = 'fairlead-backup';
 /** Every released version must stay readable. `backup-v1.fixture.json` pins version 1. */
 const BACKUP_VERSION = 1;
+/** Far above any real folder depth or jump chain. Resolving a chain takes quadratic time. */
+const MAX_CHAIN_LENGTH = 100;
 
 /** An allow list, so that a field added to `hostSchema` does not reach a backup unnoticed. */
 const backupHostSchema = hostSchema
@@ -118,7 +120,27 @@ export function decodeBackup(text: string): BackupResult {
     const fieldPath = backup.error.issues[0]?.path.join('.');
     return createProblem(`This backup is damaged at “${fieldPath}”. Try another copy of it.`);
   }
+  const { folders, hosts } = backup.data;
+  if (hasOverlongChain(new Map(folders.map(({ id, parentId }) => [id, parentId])))) {
+    return createProblem('This backup is damaged: its folders are nested too deeply.');
+  }
+  if (hasOverlongChain(new Map(hosts.map(({ id, jumpHostId }) => [id, jumpHostId])))) {
+    return createProblem('This backup is damaged: a route has far too many jump hosts.');
+  }
   return { status: 'parsed', contents: backup.data };
+}
+
+/** A chain ends at a missing or repeated id, both of which the app displays and lets users fix. */
+function hasOverlongChain(parentIds: ReadonlyMap<string, string | null>): boolean {
+  return [...parentIds.keys()].some((startId) => {
+    const visitedIds = new Set<string>();
+    let id: string | null = startId;
+    while (id !== null && !visitedIds.has(id)) {
+      visitedIds.add(id);
+      id = parentIds.get(id) ?? null;
+    }
+    return visitedIds.size > MAX_CHAIN_LENGTH;
+  });
 }
 
 function createProblem(message: string): BackupResult {

@@ -56,6 +56,11 @@ describe('readHostFile with a CSV', () => {
     });
   });
 
+  it('skips a row whose folder path has 21 levels', () => {
+    const { skipped } = parseHostFile(`Address,Folder\nweb,${'a/'.repeat(21)}`);
+    expect(skipped).toMatchObject([{ lineNumber: 2, reason: expect.stringMatching(/20 levels/) }]);
+  });
+
   it('counts title rows, empty rows and multi-line cells in lineNumber', () => {
     const { skipped } = parseHostFile('Servers\n\nAddress,Notes\nweb,"one\ntwo"\n\nnot valid,');
     expect(skipped).toMatchObject([{ lineNumber: 7 }]);

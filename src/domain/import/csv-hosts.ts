@@ -13,6 +13,8 @@ import {
 import { catchEntryError, HostEntryError } from './host-file-error';
 import type { ParsedEntries, ParsedHost, SkippedEntry } from './parsed-host';
 
+const MAX_FOLDER_DEPTH = 20;
+
 const PROTOCOLS_BY_NAME = new Map<string, Protocol>([
   ['ssh', 'ssh'],
   ['ssh2', 'ssh'],
@@ -118,6 +120,10 @@ function normalizePort(cell: string | undefined): string | undefined {
 function parseFolderPath(path: SourceValue): string[] {
   assertDecoded(path);
   const names = path.text.split(/[/\\>]/).flatMap((name) => name.trim() || []);
+  if (names.length > MAX_FOLDER_DEPTH) {
+    const reason = `The folder path has more than ${MAX_FOLDER_DEPTH} levels.`;
+    throw new HostEntryError(reason, path.lineNumber);
+  }
   for (const name of names) {
     const issue = folderFormSchema.shape.name.safeParse(name).error?.issues[0];
     if (issue) {

@@ -48,6 +48,14 @@ test('an OpenSSH config on the free plan', async ({ page, openApp }) => {
   await capture(page, 'import-preview-skipped');
 });
 
+test('an OpenSSH config with an Include line', async ({ page, openApp }) => {
+  await openApp();
+  await openImportSheet(page);
+  await chooseFile(page, 'config', 'Include conf.d/*\nHost web-01\n  HostName 10.0.4.11\n');
+  await expect(getImportPreview(page)).toContainText('This config includes other files');
+  await capture(page, 'import-preview-include');
+});
+
 test('a backup', async ({ page, openApp }) => {
   await openApp({ seed: storeTestTrustRecords });
   await openImportSheet(page);

@@ -23,6 +23,8 @@ export interface SkippedEntry {
   lineNumber: number;
   name: string;
   reason: string;
+  /** True for an OpenSSH `Include`, whose file can change any parsed host. */
+  isInclude?: boolean;
 }
 
 export interface ParsedEntries {

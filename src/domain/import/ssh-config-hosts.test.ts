@@ -41,6 +41,7 @@ describe('readHostFile with an OpenSSH config', () => {
     ['another config file', 'ProxyCommand ssh -F other -W %h:%p edge', /ProxyCommand/],
     ['a routing -o option', 'ProxyCommand ssh -o Port=2200 -W %h:%p edge', /ProxyCommand/],
     ['a shell variable', 'ProxyCommand ssh -W %h:%p -l $USER edge', /ProxyCommand/],
+    ['an ambiguous route', 'ProxyJump none\nProxyCommand ssh -W %h:%p edge', /line 3/],
     ['a loop', 'ProxyJump web', /loop/],
     ['four jump hosts', 'ProxyJump a,b,c,d', /at most 3/],
     ['an empty hop', 'ProxyJump a,,b', /user@host:port/],
@@ -76,6 +77,10 @@ describe('readHostFile with an OpenSSH config', () => {
       ]);
     },
   );
+
+  it('flags an Include line', () => {
+    expect(parseHostFile('Include conf.d/*\nHost web').skipped[0]?.isInclude).toBe(true);
+  });
 
   it.each(['HostName', 'HostName "web', 'Host'])('rejects the malformed line “%s”', (line) => {
     expect(getProblemMessage(`Host web\r\n\r\n${line}\r\nUser ana`)).toMatch(/^Line 3 /);

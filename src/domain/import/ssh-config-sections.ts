@@ -61,7 +61,7 @@ export function parseSections(text: string): { sections: Section[]; skipped: Ski
     } else if (keyword === 'include') {
       const reason =
         "Included files can't be opened from here, so their hosts and settings are missing. Paste their contents in place of this line.";
-      skipped.push({ lineNumber, name: truncateText(line), reason });
+      skipped.push({ lineNumber, name: truncateText(line), reason, isInclude: true });
     } else if (line !== '' && !SSH_KEYWORDS.has(keyword)) {
       skipped.push({
         lineNumber,

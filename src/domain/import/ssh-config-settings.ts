@@ -95,7 +95,9 @@ function applySections(settings: Settings, index: SectionIndex, alias: string, n
         : evaluateMatch(condition, { host: getAddress(settings, alias), originalhost: alias });
     for (const directive of isMatch === false ? [] : directives) {
       const settingKey = directive.keyword.startsWith('proxy') ? 'proxy' : directive.keyword;
-      if (settings.has(settingKey)) {
+      const setting = settings.get(settingKey);
+      if (setting) {
+        assertUnambiguousProxy(setting, directive);
         continue;
       }
       if (isMatch === true) {
@@ -107,6 +109,17 @@ function applySections(settings: Settings, index: SectionIndex, alias: string, n
         );
       }
     }
+  }
+}
+
+/** ssh_config(5) lets an earlier `ProxyJump none` win, but OpenSSH 9.2 runs the `ProxyCommand`. */
+function assertUnambiguousProxy(earlier: Directive, later: Directive): void {
+  const isJumpDisabled = earlier.keyword === 'proxyjump' && earlier.text.toLowerCase() === 'none';
+  if (isJumpDisabled && later.keyword === 'proxycommand' && later.text.toLowerCase() !== 'none') {
+    throw new HostEntryError(
+      `“ProxyJump none” may not turn off the ProxyCommand on line ${later.lineNumber}. Write “ProxyCommand none” to connect directly, or remove this line.`,
+      earlier.lineNumber,
+    );
   }
 }
 

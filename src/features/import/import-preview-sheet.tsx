@@ -18,6 +18,7 @@ import { countSkippedItems, formatCounts, listPreviewItems } from './preview-ite
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
 import { useImportPreview } from './use-import-preview';
+import { waitForPaint } from './wait-for-paint';
 
 interface ImportPreviewSheetProps {
   file: ImportFile;
@@ -48,6 +49,7 @@ export function ImportPreviewSheet({ file, onClose }: ImportPreviewSheetProps): 
 
   async function importHosts(hostIds: ReadonlySet<string>): Promise<void> {
     setIsImporting(true);
+    await waitForPaint();
     await runWithFailureToast(async () => {
       const result = await retryAfterUpgrade(context, () =>
         importBackup(context, file.contents, { ...choices, hostIds }),

@@ -11,6 +11,7 @@ import { useLayout } from '@/components/ui/use-layout';
 import { useAppContext } from '@/state/app-context';
 import { readImport, type ImportFile, type ImportSource } from '@/state/read-import';
 import { IMPORT_FORMATS } from './import-formats';
+import { waitForPaint } from './wait-for-paint';
 
 interface ImportSourceSheetProps {
   onRead: (file: ImportFile) => void;
@@ -25,6 +26,7 @@ export function ImportSourceSheet({ onRead, onClose }: ImportSourceSheetProps): 
 
   async function readSource(source: ImportSource): Promise<void> {
     setPendingSource(source);
+    await waitForPaint();
     const result = await readImport(context, source);
     setPendingSource(null);
     setProblemMessage(result.status === 'problem' ? result.message : null);

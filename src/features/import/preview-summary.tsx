@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Text, type TextTone } from '@/components/ui/text';
 import type { ImportPlan } from '@/domain/import/import-plan';
@@ -32,6 +33,13 @@ export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): R
           <Total title="Skipped" count={countSkippedItems(plan, file.skipped)} tone="warning" />
         </View>
       </Card>
+      {file.skipped.some(({ isInclude }) => isInclude) && (
+        <Notice
+          tone="warning"
+          title="This config includes other files"
+          message="They can’t be opened from here, so a host below may be missing its jump host, address, user or port. Paste their contents in place of each Include line and import again."
+        />
+      )}
       {children}
     </View>
   );

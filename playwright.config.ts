@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findCommand } from './dev/servers/system-packages';
+import { findChromium } from './dev/servers/system-packages';
 import { listScreenVariants, SCREEN_SIZES } from './test/screenshots/support/screen-variants';
 
 export default defineConfig({
@@ -21,7 +21,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
-      executablePath: process.env.FAIRLEAD_CHROMIUM_PATH ?? findCommand('chromium', 'chromium'),
+      executablePath: findChromium(),
     },
   },
   projects: [

@@ -5,7 +5,7 @@ import { FileError, type FileErrorCode } from '@/services/file-system';
 const MAX_SYMLINK_DEPTH = 40;
 
 /** The account that signs in, and the app's on the device. */
-export const FAKE_ACCOUNT: FileOwner = { userId: 1000, groupId: 1000 };
+const FAKE_ACCOUNT: FileOwner = { userId: 1000, groupId: 1000 };
 
 interface NodeMetadata {
   mode: number;

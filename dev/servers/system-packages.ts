@@ -25,3 +25,9 @@ export function findLibrary(fileName: string, packageName: string): string {
     .map((name) => path.join('/usr/lib', name));
   return findFile([...multiarchDirectories, '/usr/lib64', '/usr/lib'], fileName, packageName);
 }
+
+/** Returns FAIRLEAD_CHROMIUM_PATH, or else the absolute path of Chromium's headless shell. */
+export function findChromium(): string {
+  const command = 'chromium-headless-shell';
+  return process.env.FAIRLEAD_CHROMIUM_PATH ?? findCommand(command, command);
+}

@@ -17,7 +17,7 @@ export function getNextSortOrder(current: SortOrder, key: SortKey): SortOrder {
 }
 
 /** The size of anything but a regular file says nothing about its content. */
-export function getContentSize({ type, size }: Pick<FileEntry, 'type' | 'size'>): number | null {
+function getContentSize({ type, size }: Pick<FileEntry, 'type' | 'size'>): number | null {
   return type === 'file' ? size : null;
 }
 

@@ -8,7 +8,7 @@ export interface HostSubtitle {
 }
 
 /** Formats `deploy@10.0.4.11:2222` or `CORP\admin · 10.20.0.2`. A default port is omitted. */
-export function formatHostTarget(host: Host): string {
+function formatHostTarget(host: Host): string {
   const endpoint = host.port === DEFAULT_PORTS[host.protocol] ? host.address : formatHostPort(host);
   if (host.username === '') {
     return endpoint;

@@ -19,12 +19,12 @@ describe('Home', () => {
     await renderApp({ prepare: (context) => storeTestRecords(context, { hosts }) });
     fireEvent.press(screen.getByRole('button', { name: 'Remote Desktop' }));
     expect(await screen.findByText('office')).toBeOnTheScreen();
-    expect(screen.queryByText('web')).toBeNull();
+    expect(screen.queryByText('web')).not.toBeOnTheScreen();
   });
 
   it('omits the illustrations in Reduce mode', async () => {
     await renderApp({ prepare: (context) => updateSettings(context, { homeReduced: true }) });
     expect(screen.getByRole('button', { name: 'SSH' })).toBeOnTheScreen();
-    expect(screen.queryByText('uptime', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('uptime', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 });

@@ -22,7 +22,7 @@ function leaveApp({ appLifecycle, clock }, durationMs) {
 
 async function unlockWithPasscode() {
   fireEvent.changeText(screen.getByLabelText('Passcode'), '135790');
-  await waitFor(() => expect(screen.queryByText('Fairlead is locked')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Fairlead is locked')).not.toBeOnTheScreen());
 }
 
 const findHome = () => screen.findByRole('button', { name: 'Add your first host' });

@@ -19,7 +19,9 @@ function createSheet({ areOverlaysHidden }) {
 describe('a sheet that opens while overlays are hidden', () => {
   it('mounts no field that could take the focus', () => {
     render(createSheet({ areOverlaysHidden: true }));
-    expect(screen.queryByLabelText('Password', { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByLabelText('Password', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('appears when overlays are shown', async () => {

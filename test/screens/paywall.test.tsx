@@ -48,7 +48,7 @@ describe('Paywall', () => {
 
     await screen.findByText('Your hosts keep working if Pro ends');
 
-    expect(screen.queryByText(/desktop version/)).toBeNull();
+    expect(screen.queryByText(/desktop version/)).not.toBeOnTheScreen();
   });
 });
 

@@ -30,7 +30,7 @@ describe('remote desktop', () => {
     await pressButton('Reconnect');
 
     await screen.findByRole('button', { name: 'Disconnect' });
-    expect(screen.queryByText('Got it')).toBeNull();
+    expect(screen.queryByText('Got it')).not.toBeOnTheScreen();
   });
 
   it('shows the security screen after Ctrl+Alt+Del', async () => {

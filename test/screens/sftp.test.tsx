@@ -82,7 +82,7 @@ describe('SFTP', () => {
     await pressButton('Delete');
 
     await screen.findByText('Deleted 2 items');
-    await waitFor(() => expect(screen.queryByText(/^(scripts|notes\.txt)$/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^(scripts|notes\.txt)$/)).not.toBeOnTheScreen());
     expect(screen.getByText('backups')).toBeOnTheScreen();
   });
 

@@ -51,7 +51,7 @@ describe('workspace', () => {
 
     await pressButton('Back');
 
-    expect(screen.queryByLabelText('Terminal input')).toBeNull();
+    expect(screen.queryByLabelText('Terminal input')).not.toBeOnTheScreen();
     expect(ssh.getOpenConnections()).toHaveLength(1);
   });
 

@@ -18,6 +18,7 @@ import type { CertificateRequest } from '@/sessions/connection/connection-prompt
 import { sanitizeServerText } from '@/sessions/connection/server-text';
 import { TILE_COLORS } from '@/theme/tokens';
 import { FingerprintRow } from './fingerprint-row';
+import { ReplaceButtons } from './replace-buttons';
 import { formatRoute } from './route-text';
 
 interface CertificateSheetProps {
@@ -112,10 +113,11 @@ function ChangedCertificateSheet({
           fingerprint={stored.fingerprintSha256}
         />
       </Card>
-      <View className="gap-3">
-        <Button title="Cancel" onPress={onCancel} />
-        <Button title="Replace pinned certificate" variant="destructive" onPress={onTrust} />
-      </View>
+      <ReplaceButtons
+        replaceTitle="Replace pinned certificate"
+        onReplace={onTrust}
+        onCancel={onCancel}
+      />
     </Sheet>
   );
 }

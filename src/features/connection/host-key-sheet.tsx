@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -16,6 +15,7 @@ import type { KnownHost } from '@/domain/trust-records';
 import type { HostKeyRequest } from '@/sessions/connection/connection-prompts';
 import { TILE_COLORS } from '@/theme/tokens';
 import { FingerprintRow } from './fingerprint-row';
+import { ReplaceButtons } from './replace-buttons';
 import { formatRoute } from './route-text';
 
 interface HostKeySheetProps {
@@ -100,10 +100,7 @@ function ChangedKeySheet({
           fingerprint={stored.fingerprintSha256}
         />
       </Card>
-      <View className="gap-3">
-        <Button title="Cancel" onPress={onCancel} />
-        <Button title="Replace stored key" variant="destructive" onPress={onTrust} />
-      </View>
+      <ReplaceButtons replaceTitle="Replace stored key" onReplace={onTrust} onCancel={onCancel} />
     </Sheet>
   );
 }

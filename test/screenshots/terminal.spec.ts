@@ -52,7 +52,8 @@ test('find in a narrow pane', async ({ page }) => {
 });
 
 test('confirmations', async ({ page }) => {
-  await runCommands(page, 'echo https://example.com/runbooks/nginx');
+  // The command must fit one row at every size, so that the link is on the second.
+  await runCommands(page, 'echo https://example.com');
   await getTerminal(page).waitForText(/^https/m);
   await (await DeviceInput.connect(page)).tap(await getOutputPoint(page));
   await expect(page.getByRole('button', { name: 'Open link' })).toBeVisible();

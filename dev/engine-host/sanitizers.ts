@@ -16,6 +16,9 @@ const SANITIZERS: Sanitizer[] = [
     compilerFlag: 'address,undefined',
     runtimeLibrary: 'libasan.so',
     environment: {
+      // Up to GCC 13, the interceptor misreads a thread-local block that starts 16 bytes into a
+      // page, and the leak check then crashes at exit.
+      ASAN_OPTIONS: 'intercept_tls_get_addr=0',
       LSAN_OPTIONS: `print_suppressions=0:suppressions=${path.join(__dirname, 'lsan.supp')}`,
       UBSAN_OPTIONS: 'print_stacktrace=1',
     },

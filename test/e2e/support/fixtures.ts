@@ -5,12 +5,15 @@ import { createNodeServices } from '../../../dev/bridge/node-services';
 import { ServerGroup } from '../../../dev/servers/server-group';
 import { type OpenAppOptions, openDevEntry } from './open-app';
 
+/** Under a dev server, Reanimated reports the `reducedMotion` option of playwright.config.ts. */
+const REDUCED_MOTION_NOTICE = /^\[Reanimated\] Reduced motion setting is enabled/;
+
 interface Fixtures {
   /** Opens the app on stand-ins, or with `live` on the real engine. Call it once per test. */
   openApp: (options?: OpenAppOptions & { live?: boolean }) => Promise<void>;
   /** Servers that stop after the test. */
   servers: ServerGroup;
-  /** Console errors and uncaught exceptions fail a test, unless they match a pattern added here. */
+  /** A console error, a warning or an uncaught exception fails a test unless a pattern here matches. */
   expectedErrors: RegExp[];
 }
 
@@ -45,18 +48,18 @@ export const test = base.extend<Fixtures>({
       const errors: string[] = [];
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (message.type() === 'error') {
+        if (['error', 'warning'].includes(message.type())) {
           errors.push(message.text());
         }
       });
 
-      const patterns: RegExp[] = [];
+      const patterns = [REDUCED_MOTION_NOTICE];
       await provide(patterns);
 
       const unexpectedErrors = errors.filter(
         (error) => !patterns.some((pattern) => pattern.test(error)),
       );
-      expect(unexpectedErrors, 'console errors and uncaught exceptions').toEqual([]);
+      expect(unexpectedErrors, 'console errors, warnings and uncaught exceptions').toEqual([]);
     },
     { auto: true },
   ],

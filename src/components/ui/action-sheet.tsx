@@ -31,7 +31,12 @@ export function ActionSheet({
 }: ActionRequest & { onClose: () => void }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={<Button title="Cancel" variant="secondary" onPress={onClose} />}
+    >
       <Card>
         {actions.map(({ icon: Icon, isDestructive, onSelect, ...rowProps }) => (
           <Row
@@ -48,7 +53,6 @@ export function ActionSheet({
           />
         ))}
       </Card>
-      <Button title="Cancel" variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

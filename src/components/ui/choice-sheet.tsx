@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
+import { ButtonStack } from './button-stack';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -26,7 +27,23 @@ export function ChoiceSheet<Value>({
   onAnswer,
 }: ChoiceSheetProps<Value>): ReactElement {
   return (
-    <Sheet title={title} onClose={() => onAnswer(null)}>
+    <Sheet
+      title={title}
+      onClose={() => onAnswer(null)}
+      footer={
+        <ButtonStack>
+          {choices.map((choice, index) => (
+            <Button
+              key={choice.title}
+              title={choice.title}
+              variant={choice.isDestructive ? 'destructive' : index === 0 ? 'primary' : 'secondary'}
+              onPress={() => onAnswer(choice.value)}
+            />
+          ))}
+          <Button title={cancelTitle} variant="secondary" onPress={() => onAnswer(null)} />
+        </ButtonStack>
+      }
+    >
       {message !== undefined && (
         <Text tone="muted" className="-mt-2">
           {message}
@@ -37,17 +54,6 @@ export function ChoiceSheet<Value>({
           <Text variant="mono">{detail}</Text>
         </View>
       )}
-      <View className="gap-2.5">
-        {choices.map((choice, index) => (
-          <Button
-            key={choice.title}
-            title={choice.title}
-            variant={choice.isDestructive ? 'destructive' : index === 0 ? 'primary' : 'secondary'}
-            onPress={() => onAnswer(choice.value)}
-          />
-        ))}
-        <Button title={cancelTitle} variant="secondary" onPress={() => onAnswer(null)} />
-      </View>
     </Sheet>
   );
 }

@@ -33,7 +33,11 @@ export function OptionSheet<Value extends string | number | null>({
   children,
 }: OptionSheetProps<Value>): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button title="Cancel" variant="secondary" onPress={onClose} />}
+    >
       {options.length > 0 && (
         <Card>
           {options.map(({ value: optionValue, ...rowProps }) => (
@@ -50,7 +54,6 @@ export function OptionSheet<Value extends string | number | null>({
         </Card>
       )}
       {children}
-      <Button title="Cancel" variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type HostInstance } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { mergeClasses } from './class-names';
 import { SheetFrame } from './sheet-frame';
 import { Text, type TextTone } from './text';
@@ -16,6 +17,8 @@ interface SheetProps {
   trailing?: ReactNode;
   /** Called by the backdrop, a swipe down and Android's Back. The sheet is open while mounted. */
   onClose: () => void;
+  /** The sheet's buttons. They stay in view while `children` scroll. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
@@ -27,11 +30,19 @@ export function Sheet({
   leading,
   trailing,
   onClose,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const { isCompact, isShort } = useLayout();
   const { scrollViewRef, contentRef, scrollIntoView } = useScrollIntoView();
   const focusedViewRef = useRef<HostInstance>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // Above the keyboard, a short window has space for the focused field only.
+  const isFooterPinned = footer !== undefined && !(isShort && isKeyboardVisible);
+  const paddingClasses = isCompact ? 'px-5 pb-5' : isShort ? 'p-4' : 'p-6';
   const swipeDown = Gesture.Fling()
     .direction(Directions.DOWN)
     .runOnJS(true)
@@ -50,10 +61,12 @@ export function Sheet({
         ref={scrollViewRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        // The keyboard shrinks the sheet, and iOS does not then scroll to the focused field.
-        onLayout={(event) =>
-          scrollIntoView(focusedViewRef.current, event.nativeEvent.layout.height)
-        }
+        onLayout={({ nativeEvent: { layout } }) => {
+          setViewportHeight(layout.height);
+          // The keyboard shrinks the sheet, and iOS does not then scroll to the focused field.
+          scrollIntoView(focusedViewRef.current, layout.height);
+        }}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         <View
           ref={contentRef}
@@ -64,7 +77,11 @@ export function Sheet({
           onBlur={() => {
             focusedViewRef.current = null;
           }}
-          className={mergeClasses('gap-4', isCompact ? 'px-5 pb-5' : isShort ? 'p-4' : 'p-6')}
+          className={mergeClasses(
+            isShort ? 'gap-3' : 'gap-4',
+            paddingClasses,
+            isFooterPinned && 'pb-1',
+          )}
         >
           <View className="flex-row items-center gap-3">
             {leading}
@@ -81,8 +98,21 @@ export function Sheet({
             {trailing}
           </View>
           {children}
+          {!isFooterPinned && footer}
         </View>
       </ScrollView>
+      {isFooterPinned && (
+        <View
+          className={mergeClasses(
+            'gap-3 border-t',
+            paddingClasses,
+            isShort ? 'pb-3 pt-2' : 'pt-3',
+            isOverflowing ? 'border-border' : 'border-transparent',
+          )}
+        >
+          {footer}
+        </View>
+      )}
     </SheetFrame>
   );
 }

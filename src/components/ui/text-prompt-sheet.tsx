@@ -38,7 +38,17 @@ export function TextPromptSheet({
   }
 
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={() => onAnswer(null)}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onClose={() => onAnswer(null)}
+      footer={
+        <ButtonRow>
+          <Button title="Cancel" variant="secondary" onPress={() => onAnswer(null)} />
+          <Button title={confirmTitle} onPress={submitText} />
+        </ButtonRow>
+      }
+    >
       <Card>
         <TextField
           autoFocus
@@ -54,10 +64,6 @@ export function TextPromptSheet({
           onSubmitEditing={submitText}
         />
       </Card>
-      <ButtonRow>
-        <Button title="Cancel" variant="secondary" onPress={() => onAnswer(null)} />
-        <Button title={confirmTitle} onPress={submitText} />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -98,6 +98,12 @@ function FolderEditorSheet({ request, onAnswer }: FolderEditorSheetProps): React
         />
       }
       onClose={() => void handleClose()}
+      footer={
+        <ButtonRow>
+          <Button title="Cancel" variant="secondary" onPress={() => void handleClose()} />
+          <Button title="Save" isBusy={isSubmitting} onPress={handleSave} />
+        </ButtonRow>
+      }
     >
       <Card>
         <FormTextField
@@ -119,10 +125,6 @@ function FolderEditorSheet({ request, onAnswer }: FolderEditorSheetProps): React
           />
         </Card>
       </Section>
-      <ButtonRow>
-        <Button title="Cancel" variant="secondary" onPress={() => void handleClose()} />
-        <Button title="Save" isBusy={isSubmitting} onPress={handleSave} />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { TerminalInput } from './key-encoding';
+import { straightenQuotes } from './quotes';
 
 /** The field's value before any typing. It gives Backspace something to delete. */
 export const PADDING = ' '.repeat(64);
@@ -18,10 +19,6 @@ const SMART_PUNCTUATION = [
   { deleted: ' ', inserted: '. ', typed: '  ' },
   { deleted: '-', inserted: '—', typed: '--' },
 ];
-
-function straightenQuotes(text: string): string {
-  return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
-}
 
 /**
  * Turns successive values of the input field into terminal input. Keyboards, input methods and

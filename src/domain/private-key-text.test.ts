@@ -25,6 +25,7 @@ describe('extractPrivateKey', () => {
       ['trailing spaces', (text) => text.replace(/$/gm, '  ')],
       ['line breaks replaced by spaces', (text) => text.replaceAll('\n', ' ')],
       ['JSON escaping', (text) => JSON.stringify({ key: text })],
+      ['RTF line breaks', (text) => `{\\rtf1 ${text.replaceAll('\n', '\\\n')}}`],
       ['mail quoting', (text) => text.replace(/^/gm, '> ')],
       ['smart dashes', (text) => text.replaceAll('--', '—')],
       ['a shell prompt around it', (text) => `$ cat id\n${text}$ `],

@@ -61,7 +61,7 @@ function normaliseText(text: string): string {
   return text
     .replace(/[\u200b-\u200d\u2060\ufeff]/g, '') // Zero-width characters and the BOM.
     .replace(/[\u2010-\u2015]/g, '-') // Smart dashes.
-    .replace(/\\[rn]|\r/g, '\n') // Escaped line breaks, and CR.
+    .replace(/\\[rn\r\n]|\r/g, '\n') // Escaped line breaks, as in JSON and RTF, and CR.
     .replace(/[^\S\n]+/g, ' ') // Tabs and non-breaking spaces.
     .replace(/^[ >]+/gm, ''); // Indentation and mail quoting.
 }

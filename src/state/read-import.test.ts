@@ -1,4 +1,5 @@
 import { MAX_IMPORT_BYTE_COUNT } from '@/domain/import/backup';
+import fixture from '@/domain/import/backup-v1.fixture.json';
 import { createTestContext } from '../../test/support/test-context';
 import { readImport } from './read-import';
 
@@ -18,6 +19,16 @@ test('a UTF-16 file is decoded', async () => {
   const result = await readFile(Buffer.from('\ufefffull address:s:10.20.0.2\r\n', 'utf16le'));
 
   expect(result).toMatchObject({ file: { contents: { hosts: [{ address: '10.20.0.2' }] } } });
+});
+
+test('a rich text file is not mistaken for a damaged backup', async () => {
+  const result = await readFile(Buffer.from('{\\rtf1\\ansi Host web}'));
+  expect(result).toEqual({ status: 'problem', message: expect.stringContaining('plain text') });
+});
+
+test('a backup inside a Markdown code fence is read', async () => {
+  const result = await readClipboard(['```json', JSON.stringify(fixture), '```'].join('\n'));
+  expect(result).toMatchObject({ file: { format: 'backup' } });
 });
 
 test('a file over 10 MB is refused', async () => {

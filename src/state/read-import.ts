@@ -20,6 +20,8 @@ export interface ImportFile {
   format: HostFileFormat | 'backup';
   contents: BackupContents;
   skipped: SkippedEntry[];
+  /** The hosts of `contents` that an unread part of the file can change. */
+  uncertainHostIds: ReadonlySet<string>;
 }
 
 export type ReadImportResult =
@@ -80,15 +82,18 @@ function parseImportText(
       return backup;
     }
     const { contents } = backup;
-    return { status: 'read', file: { fileName, format: 'backup', contents, skipped: [] } };
+    return {
+      status: 'read',
+      file: { fileName, format: 'backup', contents, skipped: [], uncertainHostIds: new Set() },
+    };
   }
   const hostFile = readHostFile(text);
   if (hostFile.status === 'problem') {
     return hostFile;
   }
   const { format, hosts, skipped } = hostFile;
-  const contents = createBackupContents(hosts, () => createId(context), new Date().toISOString());
-  return { status: 'read', file: { fileName, format, contents, skipped } };
+  const converted = createBackupContents(hosts, () => createId(context), new Date().toISOString());
+  return { status: 'read', file: { fileName, format, skipped, ...converted } };
 }
 
 function createProblem(problem: keyof typeof PROBLEM_MESSAGES): ReadImportResult {

@@ -131,6 +131,15 @@ test('the free plan imports the hosts that the user picks', async ({ page, openA
   await expect(getTreeItem(page, 'web')).toHaveCount(0);
 });
 
+test('a host that an Include can change starts unselected', async ({ page, openApp }) => {
+  await openApp();
+
+  await previewFile(page, 'config', 'Host nas\n  User ana\nHost web\n  Include routes\n');
+
+  await expect(page.getByRole('checkbox', { name: /^nas/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /^web/ })).not.toBeChecked();
+});
+
 test('unlocking Pro continues the import', async ({ page, openApp }) => {
   await openApp();
   await previewFile(page, 'hosts.csv', CSV_TEXT);

@@ -14,10 +14,11 @@ export function createBackupContents(
   parsedHosts: readonly ParsedHost[],
   createId: () => string,
   createdAt: string,
-): BackupContents {
+): { contents: BackupContents; uncertainHostIds: Set<string> } {
   const foldersByPath = new Map<string, Folder>();
   const hostsByFields = new Map<string, BackupHost>();
   const hostIdsByKey = new Map<string | null, string>();
+  const uncertainHostIds = new Set<string>();
 
   function resolveFolderId(folderPath: readonly string[]): string | null {
     let parentId: string | null = null;
@@ -38,7 +39,8 @@ export function createBackupContents(
     return parentId;
   }
 
-  for (const { key, folderPath, jumpHostKey, identityFile, ...parsedFields } of parsedHosts) {
+  for (const parsedHost of parsedHosts) {
+    const { key, folderPath, jumpHostKey, identityFile, isUncertain, ...parsedFields } = parsedHost;
     const fields = {
       ...parsedFields,
       folderId: resolveFolderId(folderPath),
@@ -60,9 +62,12 @@ export function createBackupContents(
     };
     hostsByFields.set(serializedFields, host);
     hostIdsByKey.set(key, host.id);
+    if (isUncertain) {
+      uncertainHostIds.add(host.id);
+    }
   }
 
-  return {
+  const contents = {
     folders: [...foldersByPath.values()],
     hosts: [...hostsByFields.values()],
     images: [],
@@ -71,4 +76,5 @@ export function createBackupContents(
     snippets: [],
     appearance: null,
   };
+  return { contents, uncertainHostIds };
 }

@@ -8,6 +8,7 @@ import { settingsSchema } from '../settings';
 import { snippetSchema } from '../snippet';
 import { startupCommandSchema } from '../startup-command';
 import { knownHostSchema, rdpCertPinSchema } from '../trust-records';
+import { normalizeText } from './normalize-text';
 import { MAX_IMPORT_HOST_COUNT } from './parsed-host';
 
 export const MAX_IMPORT_BYTE_COUNT = 10 * 1024 * 1024;
@@ -91,15 +92,15 @@ export function encodeBackup(contents: BackupContents, exportedAt: string): stri
   return JSON.stringify({ ...header, ...contentsSchema.parse(contents) });
 }
 
-/** No host file format starts with a brace. */
+/** No host file format starts with a brace. A rich text file starts with `{\rtf`. */
 export function isBackupText(text: string): boolean {
-  return text.trimStart().startsWith('{');
+  return /^\s*\{(?!\\rtf)/.test(normalizeText(text));
 }
 
 export function decodeBackup(text: string): BackupResult {
   let json: unknown;
   try {
-    json = JSON.parse(text.trim());
+    json = JSON.parse(normalizeText(text).trim());
   } catch {
     return createProblem('This backup is incomplete or damaged. Try another copy of it.');
   }

@@ -62,7 +62,7 @@ describe('readHostFile with a CSV', () => {
   });
 
   it('counts title rows, empty rows and multi-line cells in lineNumber', () => {
-    const { skipped } = parseHostFile('Servers\n\nAddress,Notes\nweb,"one\ntwo"\n\nnot valid,');
+    const { skipped } = parseHostFile('Servers\n\nAddress,Name\nweb,"one\ntwo"\n\nnot valid,');
     expect(skipped).toMatchObject([{ lineNumber: 7 }]);
   });
 
@@ -95,6 +95,11 @@ describe('readHostFile with a CSV', () => {
   it('reports a password column', () => {
     const { skipped } = parseHostFile('Address,Password\nweb,secret');
     expect(skipped).toMatchObject([{ lineNumber: 1, name: 'Password column' }]);
+  });
+
+  it('reports the unrecognised columns that hold a value', () => {
+    const { skipped } = parseHostFile('Address,Gateway,Notes,Benutzer\nweb,edge,-,ana');
+    expect(skipped).toMatchObject([{ lineNumber: 1, name: 'Gateway, Benutzer' }]);
   });
 
   it('returns no password', () => {

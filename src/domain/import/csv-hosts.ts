@@ -49,13 +49,35 @@ export function parseCsvHosts(text: string, delimiter: string): ParsedEntries {
       hostRows.push(result);
     }
   }
-  if (table.rows.some((row) => table.getCells(row, 'password').length > 0)) {
-    const reason = "Passwords aren't imported. You'll be asked for each when you first connect.";
-    skipped.push({ lineNumber: table.header.lineNumber, name: 'Password column', reason });
-  }
 
   const linked = linkJumpHosts(hostRows);
-  return { hosts: linked.hosts, skipped: [...skipped, ...linked.skipped] };
+  return {
+    hosts: linked.hosts,
+    skipped: [...listSkippedColumns(table), ...skipped, ...linked.skipped],
+  };
+}
+
+function listSkippedColumns({
+  header,
+  rows,
+  getCells,
+  unknownColumnNames,
+}: CsvTable): SkippedEntry[] {
+  const { lineNumber } = header;
+  const skipped: SkippedEntry[] = [];
+  if (rows.some((row) => getCells(row, 'password').length > 0)) {
+    const reason = "Passwords aren't imported. You'll be asked for each when you first connect.";
+    skipped.push({ lineNumber, name: 'Password column', reason });
+  }
+  if (unknownColumnNames.length > 0) {
+    skipped.push({
+      lineNumber,
+      name: truncateText(unknownColumnNames.join(', ')),
+      reason:
+        "Columns with these names aren't imported. If one holds the port, username or jump host, rename it to Port, Username or Jump host.",
+    });
+  }
+  return skipped;
 }
 
 function getAddressParts(table: CsvTable, row: CsvRow): AddressParts {
@@ -108,6 +130,7 @@ function parseHostRow(table: CsvTable, row: CsvRow, isTypeProtocol: boolean): Ho
     folderPath: parseFolderPath(toSourceValue(getCell('folder'))),
     jumpHostKey: null,
     identityFile: (protocol === 'ssh' && getCell('identityFile')) || null,
+    isUncertain: false,
   };
   return { lineNumber, host, jumpHostName: getCell('jumpHost') };
 }

@@ -28,7 +28,10 @@ const HEADER_NAMES = {
   username: ['username', 'user', 'sshuser', 'sshusername', 'login', 'loginname', 'credentialusername'],
   rdpDomain: ['rdpdomain', 'windowsdomain', 'domain', 'credentialdomain'],
   folder: ['folderpath', 'folder', 'folders', 'grouppath', 'group', 'groups', 'path', 'category'],
-  jumpHost: ['jumphost', 'jump', 'jumpserver', 'jumpbox', 'proxyjump', 'bastion', 'bastionhost', 'sshgateway', 'via'],
+  jumpHost: [
+    'jumphost', 'jumphosts', 'jumphostname', 'jumphostip', 'jump', 'jumpserver', 'jumpbox',
+    'proxyjump', 'bastion', 'bastionhost', 'bastionip', 'sshgateway', 'via',
+  ],
   identityFile: ['identityfile', 'keyfile', 'keypath', 'privatekeyfile'],
   password: ['password', 'credentialpassword'],
 };
@@ -44,6 +47,8 @@ export interface CsvTable {
   header: CsvRow;
   /** The non-empty rows below the header. */
   rows: CsvRow[];
+  /** The header cells of the unrecognised columns that hold a value. */
+  unknownColumnNames: string[];
   /** Returns the non-blank cells of `row` in columns of `kind`, in order of precedence. */
   getCells: (row: CsvRow, kind: ColumnKind) => string[];
 }
@@ -81,9 +86,15 @@ export function parseCsvTable(text: string, delimiter: string): CsvTable {
       names.map((name) => headerNames.indexOf(name)).filter((index) => index !== -1),
     ]),
   );
+  const knownIndexes = new Set([...columnIndexes.values()].flat());
+  const hasValue = (index: number): boolean =>
+    rows.some((row) => !BLANK_CELL_PATTERN.test(row.cells[index] ?? ''));
   return {
     header,
     rows,
+    unknownColumnNames: header.cells.filter(
+      (name, index) => name !== '' && !knownIndexes.has(index) && hasValue(index),
+    ),
     getCells: (row, kind) =>
       (columnIndexes.get(kind) ?? [])
         .map((index) => row.cells[index] ?? '')

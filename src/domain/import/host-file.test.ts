@@ -44,6 +44,7 @@ describe('readHostFile', () => {
     ['Key = Value', 'sshConfig', SAMPLES.sshConfig.replace(/(\w) /g, '$1 = ')],
     ['lower-case keywords', 'sshConfig', SAMPLES.sshConfig.toLowerCase()],
     ['quoted values', 'sshConfig', SAMPLES.sshConfig.replace(/(\S+)$/gm, '"$1"')],
+    ['typographic quotes', 'sshConfig', SAMPLES.sshConfig.replace(/(\S+)$/gm, '“$1”')],
     ['trailing comments', 'sshConfig', SAMPLES.sshConfig.replace(/\n/g, ' # the "old one\n')],
     ['semicolons', 'csv', SAMPLES.csv.replace(/,/g, ';')],
     ['tabs', 'csv', SAMPLES.csv.replace(/,/g, '\t')],

@@ -1,6 +1,7 @@
 import { findCsvDelimiter } from './csv-table';
 import { parseCsvHosts } from './csv-hosts';
 import { HostFileError } from './host-file-error';
+import { normalizeText } from './normalize-text';
 import type { ParsedEntries } from './parsed-host';
 import { isRdpFile, parseRdpFile } from './rdp-file';
 import { parseSshConfigHosts } from './ssh-config-hosts';
@@ -30,14 +31,6 @@ export function readHostFile(text: string): HostFileResult {
   }
 }
 
-/** Pasted text can keep a BOM or a Markdown code fence. Line numbers are preserved. */
-function normalizeText(text: string): string {
-  return text
-    .replace(/^\ufeff/, '')
-    .replace(/\r\n?/g, '\n')
-    .replace(/^```[\w-]*$/gm, '');
-}
-
 function parseByFormat(text: string): ParsedHostFile {
   if (text.trim() === '') {
     throw new HostFileError('This file is empty.');
@@ -46,6 +39,9 @@ function parseByFormat(text: string): ParsedHostFile {
     throw new HostFileError(
       "This isn't a text file. If it's a spreadsheet, save it as CSV UTF-8 first.",
     );
+  }
+  if (text.startsWith('{\\rtf')) {
+    throw new HostFileError('This is a rich text (RTF) file. Save it as plain text first.');
   }
   if (isRdpFile(text)) {
     return { format: 'rdp', ...parseRdpFile(text) };

@@ -16,6 +16,8 @@ export interface ParsedHost {
   /** The `key` of the last host on the route to this host. */
   jumpHostKey: string | null;
   identityFile: string | null;
+  /** An `Include` or an unrecognised line can change this host or one of its jump hosts. */
+  isUncertain: boolean;
 }
 
 /** A host or a directive that is not imported. `name` and `reason` are shown to the user. */
@@ -23,8 +25,6 @@ export interface SkippedEntry {
   lineNumber: number;
   name: string;
   reason: string;
-  /** True for an OpenSSH `Include`, whose file can change any parsed host. */
-  isInclude?: boolean;
 }
 
 export interface ParsedEntries {

@@ -37,7 +37,16 @@ export function parseRdpFile(text: string): ParsedEntries {
   if (fields instanceof HostEntryError) {
     throw new HostFileError(`Line ${fields.lineNumber}: ${fields.message}`);
   }
-  const hosts = [{ ...fields, key: 'rdp', folderPath: [], jumpHostKey: null, identityFile: null }];
+  const hosts = [
+    {
+      ...fields,
+      key: 'rdp',
+      folderPath: [],
+      jumpHostKey: null,
+      identityFile: null,
+      isUncertain: false,
+    },
+  ];
 
   const gateway = settings.get('gatewayhostname');
   const usageMethod = settings.get('gatewayusagemethod')?.text ?? '';

@@ -78,8 +78,21 @@ describe('readHostFile with an OpenSSH config', () => {
     },
   );
 
-  it('flags an Include line', () => {
-    expect(parseHostFile('Include conf.d/*\nHost web').skipped[0]?.isInclude).toBe(true);
+  it.each([
+    ['an Include above the first Host line', 'Include conf.d/*\nHost web db', ['web', 'db']],
+    ['an Include in one Host block', 'Host web\nInclude routes\nHost db', ['web']],
+    ['an Include in a later pattern', 'Host web db\nHost w*\nInclude routes', ['web']],
+    ['an Include in an undecidable Match', 'Host web\nMatch exec on-vpn\nInclude vpn', ['web']],
+    [
+      'an Include for a jump host',
+      'Host edge\nInclude a\nHost web\nProxyJump edge',
+      ['edge', 'web'],
+    ],
+    ['a misspelt keyword', 'Host web\nProxyJmp edge\nHost db\nUser ana', ['web']],
+    ['a title above the first Host line', 'My servers\nHost web\nUser ana', []],
+  ])('marks the hosts that %s can change', (_name, config, expectedLabels) => {
+    const uncertainHosts = parseHostFile(config).hosts.filter((host) => host.isUncertain);
+    expect(uncertainHosts.map((host) => host.label)).toEqual(expectedLabels);
   });
 
   it.each(['HostName', 'HostName "web', 'Host'])('rejects the malformed line “%s”', (line) => {

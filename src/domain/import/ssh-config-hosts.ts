@@ -22,6 +22,7 @@ interface ResolvedHost {
   fields: HostFields;
   identityFile: string | null;
   jumpHost: ResolvedHost | null;
+  isUncertain: boolean;
 }
 
 export function parseSshConfigHosts(text: string): ParsedEntries {
@@ -78,7 +79,7 @@ function resolveHost(
   dependentAliases: string[],
 ): ResolvedHost {
   const { alias, lineNumber } = destination;
-  const settings = resolveSettings(index, alias);
+  const { settings, isUncertain } = resolveSettings(index, alias);
   const fields = resolveFields(destination, settings);
   const identityFile = resolveIdentityFile(destination, settings, fields);
 
@@ -97,7 +98,14 @@ function resolveHost(
   }
 
   const key = [alias, fields.username, fields.port, identityFile, jumpHost?.key].join('\n');
-  return { key, destination, fields, identityFile, jumpHost };
+  return {
+    key,
+    destination,
+    fields,
+    identityFile,
+    jumpHost,
+    isUncertain: isUncertain || jumpHost?.isUncertain === true,
+  };
 }
 
 function resolveFields(destination: Destination, settings: Settings): HostFields {
@@ -130,7 +138,7 @@ function flattenRoutes(declaredHosts: ResolvedHost[]): ParsedHost[] {
   const hostsByKey = new Map<string, ParsedHost>();
 
   function addHost(host: ResolvedHost): void {
-    const { key, fields, identityFile, jumpHost } = host;
+    const { key, fields, identityFile, jumpHost, isUncertain } = host;
     if (hostsByKey.has(key)) {
       return;
     }
@@ -139,7 +147,15 @@ function flattenRoutes(declaredHosts: ResolvedHost[]): ParsedHost[] {
     }
     const label = declaredKeys.has(key) ? fields.label : formatJumpHostLabel(host);
     const jumpHostKey = jumpHost?.key ?? null;
-    hostsByKey.set(key, { ...fields, key, label, folderPath: [], jumpHostKey, identityFile });
+    hostsByKey.set(key, {
+      ...fields,
+      key,
+      label,
+      folderPath: [],
+      jumpHostKey,
+      identityFile,
+      isUncertain,
+    });
   }
 
   declaredHosts.forEach(addHost);

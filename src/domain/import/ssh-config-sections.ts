@@ -1,4 +1,5 @@
 import SSHConfig from 'ssh-config';
+import { straightenQuotes } from '../quotes';
 import { truncateText, type SourceValue } from './host-fields';
 import { HostFileError } from './host-file-error';
 import type { SkippedEntry } from './parsed-host';
@@ -28,6 +29,8 @@ export interface Section {
   /** The `Host` or `Match` line. */
   condition: Directive;
   directives: Directive[];
+  /** It has an `Include` or an unrecognised line, so `directives` may be incomplete. */
+  isUncertain: boolean;
 }
 
 /** True when most leading lines are directives. A CSV's header alone can look like one. */
@@ -42,18 +45,19 @@ export function parseSections(text: string): { sections: Section[]; skipped: Ski
   let section: Section = {
     condition: { keyword: 'host', words: ['*'], text: '*', lineNumber: 0 },
     directives: [],
+    isUncertain: false,
   };
   const sections = [section];
   const skipped: SkippedEntry[] = [];
 
   text.split('\n').forEach((rawLine, lineIndex) => {
     const lineNumber = lineIndex + 1;
-    const line = rawLine.replace(/\s/g, ' ').replace(COMMENT_PATTERN, '$1').trim();
+    const line = normalizeLine(rawLine);
     const keyword = getKeyword(line);
     if (PARSED_KEYWORDS.has(keyword)) {
       const directive = parseDirective(line, keyword, lineNumber);
       if (keyword === 'host' || keyword === 'match') {
-        section = { condition: directive, directives: [] };
+        section = { condition: directive, directives: [], isUncertain: false };
         sections.push(section);
       } else {
         section.directives.push(directive);
@@ -61,16 +65,24 @@ export function parseSections(text: string): { sections: Section[]; skipped: Ski
     } else if (keyword === 'include') {
       const reason =
         "Included files can't be opened from here, so their hosts and settings are missing. Paste their contents in place of this line.";
-      skipped.push({ lineNumber, name: truncateText(line), reason, isInclude: true });
+      skipped.push({ lineNumber, name: truncateText(line), reason });
+      section.isUncertain = true;
     } else if (line !== '' && !SSH_KEYWORDS.has(keyword)) {
       skipped.push({
         lineNumber,
         name: truncateText(line),
         reason: "This isn't an OpenSSH setting.",
       });
+      // Above the first Host line, it is usually a title or a shell prompt.
+      section.isUncertain ||= section !== sections[0];
     }
   });
   return { sections, skipped };
+}
+
+/** Removes the comment, and reverts the spaces and quotation marks that editors substitute. */
+function normalizeLine(line: string): string {
+  return straightenQuotes(line).replace(/\s/g, ' ').replace(COMMENT_PATTERN, '$1').trim();
 }
 
 function getKeyword(line: string): string {

@@ -5,6 +5,12 @@ import type { Directive, Section } from './ssh-config-sections';
 /** The effective directives by keyword. `ProxyJump` and `ProxyCommand` share the key `proxy`. */
 export type Settings = Map<string, Directive>;
 
+interface Resolution {
+  settings: Settings;
+  /** An uncertain section can apply to the host. */
+  isUncertain: boolean;
+}
+
 /** Maps `name`, `prefix*` and `*suffix` to the sections that can match such a name. */
 export type SectionIndex = Map<string, Section[]>;
 
@@ -22,7 +28,10 @@ export function isAlias(pattern: string): boolean {
 
 export function createSectionIndex(sections: Section[]): SectionIndex {
   const index: SectionIndex = new Map();
-  for (const section of sections.filter(({ directives }) => directives.length > 0)) {
+  const effectiveSections = sections.filter(
+    ({ directives, isUncertain }) => directives.length > 0 || isUncertain,
+  );
+  for (const section of effectiveSections) {
     const { keyword, words } = section.condition;
     const patterns = keyword === 'match' ? ['*'] : words.filter((word) => !word.startsWith('!'));
     for (const indexKey of patterns.map(getIndexKey)) {
@@ -54,9 +63,10 @@ function listCandidateSections(index: SectionIndex, name: string): Section[] {
 }
 
 /** Computes what `ssh -G alias` does: the first value of each keyword wins. */
-export function resolveSettings(index: SectionIndex, alias: string): Settings {
+export function resolveSettings(index: SectionIndex, alias: string): Resolution {
   const settings: Settings = new Map();
-  applySections(settings, index, alias, alias);
+  const resolution = { settings, isUncertain: false };
+  applySections(resolution, index, alias, alias);
 
   const canonicalize = settings.get('canonicalizehostname');
   if (canonicalize && /^(?:yes|true|always)$/i.test(canonicalize.text)) {
@@ -69,9 +79,9 @@ export function resolveSettings(index: SectionIndex, alias: string): Settings {
     }
     // OpenSSH reads the file again with the address as the name, and keeps that address.
     settings.set('hostname', settings.get('hostname') ?? { ...canonicalize, text: '%h' });
-    applySections(settings, index, alias, address);
+    applySections(resolution, index, alias, address);
   }
-  return settings;
+  return resolution;
 }
 
 export function getAddress(settings: Settings, alias: string): string {
@@ -87,13 +97,23 @@ export function expandTokens(text: string, values: Record<string, string | undef
   );
 }
 
-function applySections(settings: Settings, index: SectionIndex, alias: string, name: string): void {
-  for (const { condition, directives } of listCandidateSections(index, name)) {
+function applySections(
+  resolution: Resolution,
+  index: SectionIndex,
+  alias: string,
+  name: string,
+): void {
+  const { settings } = resolution;
+  for (const { condition, directives, isUncertain } of listCandidateSections(index, name)) {
     const isMatch =
       condition.keyword === 'host'
         ? matchPatterns(condition.words, name)
         : evaluateMatch(condition, { host: getAddress(settings, alias), originalhost: alias });
-    for (const directive of isMatch === false ? [] : directives) {
+    if (isMatch === false) {
+      continue;
+    }
+    resolution.isUncertain ||= isUncertain;
+    for (const directive of directives) {
       const settingKey = directive.keyword.startsWith('proxy') ? 'proxy' : directive.keyword;
       const setting = settings.get(settingKey);
       if (setting) {

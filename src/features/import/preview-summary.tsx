@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Text, type TextTone } from '@/components/ui/text';
+import { formatCount } from '@/domain/count-text';
 import type { ImportPlan } from '@/domain/import/import-plan';
 import type { ImportFile } from '@/state/read-import';
 import { IMPORT_FORMATS } from './import-formats';
@@ -19,6 +20,7 @@ interface PreviewSummaryProps {
 
 export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): ReactElement {
   const { title, icon, color } = IMPORT_FORMATS[file.format];
+  const uncertainCount = [...file.uncertainHostIds].filter((id) => plan.newHosts.has(id)).length;
   return (
     <View className="gap-3">
       <Card>
@@ -33,11 +35,11 @@ export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): R
           <Total title="Skipped" count={countSkippedItems(plan, file.skipped)} tone="warning" />
         </View>
       </Card>
-      {file.skipped.some(({ isInclude }) => isInclude) && (
+      {uncertainCount > 0 && (
         <Notice
           tone="warning"
-          title="This config includes other files"
-          message="They can’t be opened from here, so a host below may be missing its jump host, address, user or port. Paste their contents in place of each Include line and import again."
+          title={`${formatCount(uncertainCount, 'host')} may be incomplete`}
+          message="An Include or another skipped line may change a host’s jump host, address, user or port, so those hosts start unticked. Fix the lines under Skipped and import again, or tick the hosts that look right."
         />
       )}
       {children}

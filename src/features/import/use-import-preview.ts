@@ -19,7 +19,7 @@ export interface ImportPreview {
   updateChoices: (changes: Partial<ImportChoices>) => void;
 }
 
-export function useImportPreview({ contents }: ImportFile): ImportPreview {
+export function useImportPreview({ contents, uncertainHostIds }: ImportFile): ImportPreview {
   const { store } = useAppContext();
   const remainingSlotCount = useAtomValue(remainingHostSlotsAtom);
   // A snapshot, so that the list does not change to "Already here" while the sheet closes.
@@ -33,7 +33,11 @@ export function useImportPreview({ contents }: ImportFile): ImportPreview {
     };
   }, [contents, stored]);
   const [choices, setChoices] = useState<ImportChoices>(() => ({
-    hostIds: selectHostsWithinLimit(records.plan.newHosts, remainingSlotCount),
+    // An uncertain host could connect without its jump host, so only the user selects it.
+    hostIds: selectHostsWithinLimit(
+      new Map([...records.plan.newHosts].filter(([id]) => !uncertainHostIds.has(id))),
+      remainingSlotCount,
+    ),
     keyIdsByName: new Map(),
     appliesAppearance: true,
   }));

@@ -1,17 +1,46 @@
+import { useAtomValue } from 'jotai';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import SquareMenu from 'lucide-react-native/icons/square-menu';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
-import { KEY_CAP_SIZE, KeyCap, useKeyBarColor } from '@/components/key-cap';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyCap } from '@/components/key-cap';
 import { useLayout } from '@/components/ui/use-layout';
-import { ScrollingKeyRow } from '@/features/terminal/key-bar/scrolling-key-row';
+import type { DesktopKey } from '@/domain/scancodes';
+import { getKeyBarMetrics, KeyBarFrame } from '@/features/terminal/key-bar/key-bar-frame';
+import { KeyCaps, ModifierKeyCap } from '@/features/terminal/key-bar/key-caps';
+import {
+  ARROW_KEYS,
+  CONTROL_KEYS,
+  DELETE_KEY,
+  FUNCTION_KEYS,
+  INSERT_KEY,
+  NAVIGATION_KEYS,
+  type KeyDefinition,
+} from '@/features/terminal/key-bar/key-definitions';
 import type { Desktop } from '@/sessions/rdp/desktop';
-import { ARROW_KEYS, CONTROL_KEYS, EXTRA_KEYS, ModifierKeys, NamedKeys } from './desktop-keys';
+import type { DesktopModifier } from '@/sessions/rdp/desktop-keyboard';
 import { TypingField } from './typing-field';
 
-const KEY_GAP = 4;
-const PADDING = 5;
-const KEYS_PER_COMPACT_ROW = 8;
+const FIXED_KEYS: KeyDefinition<DesktopKey>[] = [
+  ...CONTROL_KEYS,
+  DELETE_KEY,
+  { key: 'ContextMenu', label: 'Menu key', icon: SquareMenu },
+];
+
+const MODIFIER_KEYS: KeyDefinition<DesktopModifier>[] = [
+  { key: 'Control', label: 'ctrl' },
+  { key: 'Alt', label: 'alt' },
+  { key: 'Shift', label: 'shift' },
+  { key: 'Windows', label: 'win' },
+];
+
+const SCROLLING_KEYS: KeyDefinition<DesktopKey>[] = [
+  ...ARROW_KEYS,
+  ...FUNCTION_KEYS,
+  ...NAVIGATION_KEYS,
+  INSERT_KEY,
+  { key: 'PrintScreen', label: 'prt' },
+];
 
 interface DesktopKeyboardPanelProps {
   desktop: Desktop;
@@ -26,16 +55,13 @@ export function DesktopKeyboardPanel({
   hasTextField,
   onHide,
 }: DesktopKeyboardPanelProps): ReactElement {
-  const { width, insets, isCompact } = useLayout();
-  const backgroundColor = useKeyBarColor();
+  const layout = useLayout();
+  const modifierStates = useAtomValue(keyboard.modifiersAtom);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-
-  const contentWidth = width - insets.left - insets.right - 2 * PADDING;
-  const compactKeyWidth = (contentWidth + KEY_GAP) / KEYS_PER_COMPACT_ROW - KEY_GAP;
-  const keyProps = { keyboard, width: isCompact ? compactKeyWidth : KEY_CAP_SIZE + 4 };
-  const panelHeight = (isCompact ? 2 * KEY_CAP_SIZE + KEY_GAP : KEY_CAP_SIZE) + 2 * PADDING;
+  const { keyWidth, height } = getKeyBarMetrics(layout);
+  const keyProps = { keyWidth, onKey: (key: DesktopKey) => keyboard.pressKeys(key) };
   // The desktop ends above the bottom inset, which the keyboard covers first.
-  const coveredHeight = panelHeight + Math.max(keyboardHeight - insets.bottom, 0);
+  const coveredHeight = height + Math.max(keyboardHeight - layout.insets.bottom, 0);
 
   useEffect(() => screen.setCoveredHeight(coveredHeight), [screen, coveredHeight]);
   useEffect(
@@ -47,40 +73,25 @@ export function DesktopKeyboardPanel({
   );
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}
-    >
+    <>
       {hasTextField && <TypingField keyboard={keyboard} />}
-      <View
-        role="toolbar"
-        aria-label="Key row"
-        className={isCompact ? 'gap-1' : 'flex-row gap-3'}
-        style={{
-          backgroundColor,
-          paddingTop: PADDING,
-          paddingBottom: PADDING + insets.bottom,
-          paddingLeft: PADDING + insets.left,
-          paddingRight: PADDING + insets.right,
-        }}
-      >
-        <View className="flex-row gap-1">
-          <NamedKeys keys={CONTROL_KEYS} {...keyProps} />
-          <ModifierKeys {...keyProps} />
-        </View>
-        <View className={isCompact ? 'flex-row gap-1' : 'flex-1 flex-row gap-1'}>
-          <ScrollingKeyRow>
-            <NamedKeys keys={ARROW_KEYS} {...keyProps} />
-            <NamedKeys keys={EXTRA_KEYS} {...keyProps} />
-          </ScrollingKeyRow>
-          <KeyCap
-            label="Hide keyboard"
-            icon={KeyboardOff}
-            width={keyProps.width}
-            onPress={onHide}
+      <KeyBarFrame
+        label="Key row"
+        firstKeys={<KeyCaps keys={FIXED_KEYS} {...keyProps} />}
+        secondKeys={MODIFIER_KEYS.map(({ key, label }) => (
+          <ModifierKeyCap
+            key={key}
+            label={label}
+            state={modifierStates[key]}
+            keyWidth={keyWidth}
+            onStateChange={(state) => keyboard.setModifier(key, state)}
           />
-        </View>
-      </View>
-    </KeyboardStickyView>
+        ))}
+        scrollingKeys={<KeyCaps keys={SCROLLING_KEYS} {...keyProps} />}
+        trailingKeys={
+          <KeyCap label="Hide keyboard" icon={KeyboardOff} width={keyWidth} onPress={onHide} />
+        }
+      />
+    </>
   );
 }

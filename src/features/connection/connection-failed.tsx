@@ -1,26 +1,20 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { getHostName } from '@/domain/host';
 import type { ConnectionFailure } from '@/sessions/connection/connection-failure';
 import { describeFailure, type FailureFix } from '@/sessions/connection/failure-text';
 import type { Session } from '@/sessions/connection/session';
 import { connectSession } from '@/sessions/connection/session-lifecycle';
 import { requestHostEditor } from '@/sessions/feature-prompts';
+import { openHost } from '@/sessions/workspace/tabs';
 import { useAppContext } from '@/state/app-context';
 import { ClosedBanner } from './closed-banner';
-import { ConnectionOutcome } from './connection-outcome';
+import { ConnectionOutcome, type OutcomeAction } from './connection-outcome';
 
 interface ConnectionFailedProps {
   session: Session;
   failure: ConnectionFailure;
   onClose: () => void;
-}
-
-interface Action {
-  title: string;
-  onPress: () => void;
 }
 
 export function ConnectionFailed({
@@ -54,40 +48,27 @@ export function ConnectionFailed({
     title: 'Enter password',
     onPress: () => connectSession(context, session.id, { askPasswordHostId: hostId }),
   };
-  // The last action is the primary one.
-  const actionsByFix: Record<FailureFix, Action[]> = {
+  const actionsByFix: Record<FailureFix, OutcomeAction[]> = {
     retry: [edit, retry],
     edit: [retry, edit],
     enterPassword: [edit, enterPassword],
     reviewKey: [edit, { title: 'Review key', onPress: reconnect }],
     reviewCertificate: [edit, { title: 'Review certificate', onPress: reconnect }],
     reviewTrust: [retry, { title: 'Open Keys', onPress: () => router.navigate('/keys') }],
+    openTerminal: [retry, { title: 'Open terminal', onPress: () => openHost(context, hostId) }],
     none: [],
   };
-  const actions = actionsByFix[fix];
+  const dismissAction = session.hasOpened
+    ? { title: 'Show last screen', onPress: () => setDismissedFailure(failure) }
+    : { title: 'Close', onPress: onClose };
 
   return (
-    <ConnectionOutcome session={session} title={title} message={message}>
-      <ButtonRow>
-        {actions.map((action, index) => (
-          <Button
-            key={action.title}
-            variant={index === actions.length - 1 ? 'primary' : 'secondary'}
-            className="grow px-3"
-            {...action}
-          />
-        ))}
-      </ButtonRow>
-      {session.hasOpened ? (
-        <Button
-          title="Show last screen"
-          variant="plain"
-          size="small"
-          onPress={() => setDismissedFailure(failure)}
-        />
-      ) : (
-        <Button title="Close" variant="plain" size="small" onPress={onClose} />
-      )}
-    </ConnectionOutcome>
+    <ConnectionOutcome
+      session={session}
+      title={title}
+      message={message}
+      actions={actionsByFix[fix]}
+      dismissAction={dismissAction}
+    />
   );
 }

@@ -1,6 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { useToast } from '@/components/ui/toast';
 import { getHostName } from '@/domain/host';
 import { describeCloseReason } from '@/sessions/connection/close-text';
@@ -51,12 +49,15 @@ export function ConnectionOverlay({
     return <ClosedBanner reason={reason} onReconnect={reconnect} />;
   }
   return (
-    <ConnectionOutcome session={session} title="Not connected" message={reason}>
-      <ButtonRow>
-        <Button title="Close" variant="secondary" onPress={onClose} />
-        <Button title="Try again" onPress={reconnect} />
-      </ButtonRow>
-    </ConnectionOutcome>
+    <ConnectionOutcome
+      session={session}
+      title="Not connected"
+      message={reason}
+      actions={[
+        { title: 'Close', onPress: onClose },
+        { title: 'Try again', onPress: reconnect },
+      ]}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { useLayout } from '@/components/ui/use-layout';
 import { connectionPrompts } from '@/sessions/connection/connection-prompts';
 import type { Session } from '@/sessions/connection/session';
@@ -33,16 +33,20 @@ export function ConnectionProgress({ session, onCancel }: ConnectionProgressProp
       className="min-w-32 self-center"
     />
   );
+  const banner = bannerHop?.banner ? (
+    <ServerBanner host={bannerHop.host} text={bannerHop.banner} />
+  ) : null;
 
   // An open prompt shows the banner and has its own Cancel.
   return (
-    <PaneCover isTopAligned={isCompact && isPrompting} footer={isPrompting ? null : cancelButton}>
-      <View className="w-full max-w-[340px] self-center px-3 py-2">
+    <PaneCover
+      isTopAligned={isCompact && isPrompting}
+      details={isPrompting ? null : banner}
+      footer={isPrompting ? null : cancelButton}
+    >
+      <Card className="p-4">
         <HopList rows={getHopRows(session, hasChangedKey)} />
-      </View>
-      {!isPrompting && bannerHop?.banner ? (
-        <ServerBanner host={bannerHop.host} text={bannerHop.banner} />
-      ) : null}
+      </Card>
     </PaneCover>
   );
 }

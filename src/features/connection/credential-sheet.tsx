@@ -57,6 +57,12 @@ export function CredentialSheet({
       subtitle={form.subtitle}
       leading={<IconTile icon={ICONS[question.type]} color={TILE_COLORS.blue} size={48} />}
       onClose={onCancel}
+      footer={
+        <ButtonRow>
+          <Button title="Cancel" variant="secondary" onPress={onCancel} />
+          <Button title={form.submitTitle} onPress={submitForm} />
+        </ButtonRow>
+      }
     >
       {rejectedKeyName !== null && (
         <Notice tone="warning" message={`The server didn’t accept ${rejectedKeyName}.`} />
@@ -76,6 +82,7 @@ export function CredentialSheet({
                   ref={field.ref}
                   label={label}
                   layout={question.type === 'challenge' ? 'stacked' : 'inline'}
+                  placeholder={question.type === 'challenge' ? 'Your answer' : 'Required'}
                   isSecret={isSecret}
                   value={field.value}
                   onChangeText={field.onChange}
@@ -98,7 +105,7 @@ export function CredentialSheet({
             render={({ field }) => (
               <SwitchRow
                 title={saveLabel}
-                subtitle="In this device’s keychain, once it works"
+                subtitle="Kept in the keychain if it works"
                 value={field.value}
                 onValueChange={field.onChange}
               />
@@ -106,10 +113,6 @@ export function CredentialSheet({
           />
         )}
       </Card>
-      <ButtonRow>
-        <Button title="Cancel" variant="secondary" onPress={onCancel} />
-        <Button title={form.submitTitle} onPress={submitForm} />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -1,34 +1,65 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { mergeClasses } from '@/components/ui/class-names';
+import { useLayout } from '@/components/ui/use-layout';
+import { useViewSize } from '@/components/ui/use-view-size';
 
-const COLUMN_CLASSES = 'w-full max-w-[460px] self-center px-5';
+const TWO_COLUMN_MIN_WIDTH = 640;
+const TWO_COLUMN_MAX_HEIGHT = 500;
+
+/** In a lower pane, pinned buttons would leave no space for the text. */
+const PINNED_FOOTER_MIN_HEIGHT = 260;
+
+const CONTENT_CLASSES = 'gap-5 px-5 pb-3 pt-5';
 
 interface PaneCoverProps {
   /** Keeps the content visible above a bottom sheet. */
   isTopAligned?: boolean;
-  /** The buttons. They stay visible when a small pane makes `children` scroll. */
-  footer: ReactNode;
   children: ReactNode;
+  /** Follows `children`, or lies beside them in a wide, low pane. */
+  details: ReactNode;
+  /** The buttons. They stay visible while the content scrolls. */
+  footer: ReactNode;
 }
 
-/** Hides the pane behind one centred column. */
+/** Hides the pane behind centred content. */
 export function PaneCover({
   isTopAligned = false,
-  footer,
   children,
+  details,
+  footer,
 }: PaneCoverProps): ReactElement {
+  const windowSize = useLayout();
+  const [paneSize, handleLayout] = useViewSize();
+  const { width, height } = paneSize ?? windowSize;
+  const hasTwoColumns =
+    details !== null && width >= TWO_COLUMN_MIN_WIDTH && height < TWO_COLUMN_MAX_HEIGHT;
+  const isFooterPinned = height >= PINNED_FOOTER_MIN_HEIGHT;
+  const columnClasses = mergeClasses(
+    'max-w-[460px] flex-1',
+    isTopAligned ? 'justify-start' : 'justify-center',
+  );
+  const buttons = <View className="gap-1 px-5 py-2">{footer}</View>;
+
   return (
-    <View
-      className={mergeClasses(
-        'absolute inset-0 bg-inset',
-        isTopAligned ? 'justify-start' : 'justify-center',
+    <View className="absolute inset-0 flex-row justify-center bg-inset" onLayout={handleLayout}>
+      <View className={columnClasses}>
+        <ScrollView alwaysBounceVertical={false} className="grow-0">
+          <View className={CONTENT_CLASSES}>
+            {children}
+            {!hasTwoColumns && details}
+          </View>
+          {!isFooterPinned && buttons}
+        </ScrollView>
+        {isFooterPinned && buttons}
+      </View>
+      {hasTwoColumns && (
+        <View className={columnClasses}>
+          <ScrollView alwaysBounceVertical={false} className="grow-0">
+            <View className="gap-3 py-3 pr-5">{details}</View>
+          </ScrollView>
+        </View>
       )}
-    >
-      <ScrollView alwaysBounceVertical={false} className="grow-0">
-        <View className={mergeClasses(COLUMN_CLASSES, 'gap-5 pb-3 pt-5')}>{children}</View>
-      </ScrollView>
-      <View className={mergeClasses(COLUMN_CLASSES, 'gap-1 py-2')}>{footer}</View>
     </View>
   );
 }

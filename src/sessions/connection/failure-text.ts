@@ -4,7 +4,14 @@ import { RDP_FAILURE_ROWS } from './rdp-failure-rows';
 
 /** The step that the failure screen offers first. */
 export type FailureFix =
-  'retry' | 'edit' | 'enterPassword' | 'reviewKey' | 'reviewCertificate' | 'reviewTrust' | 'none';
+  | 'retry'
+  | 'edit'
+  | 'enterPassword'
+  | 'reviewKey'
+  | 'reviewCertificate'
+  | 'reviewTrust'
+  | 'openTerminal'
+  | 'none';
 
 export interface FailureText {
   title: string;
@@ -135,7 +142,7 @@ const FAILURE_ROWS: Record<FailureCode, FailureRow> = {
   sftpUnavailable: {
     stage: 'connect',
     hopStatus: 'SFTP isn’t available',
-    fix: 'retry',
+    fix: 'openTerminal',
     getMessage: ({ hop }) =>
       `${hop} accepted your sign-in but doesn’t offer SFTP. Ask its administrator to turn it on. A terminal may still work.`,
   },

@@ -66,6 +66,7 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       'Lock delay': 'inactivity timeout auto-lock',
       'Require passcode': 'pin biometrics',
       'Change passcode': 'pin',
+      'Your data': 'privacy keychain passwords network telemetry tracking',
     },
   },
   {
@@ -77,6 +78,7 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       'Font size': 'text zoom larger smaller',
       Scrollback: 'history lines buffer',
       'Keep screen awake': 'sleep display',
+      Snippets: 'saved commands scripts macros',
       'Option as Meta': 'alt hardware keyboard emacs',
     },
   },

@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { FONT_SIZE_RANGE, SCROLLBACK_RANGE } from '@/domain/settings';
+import { SnippetsSettingsRow } from '../snippets/snippets-settings-row';
 import { TerminalPreview } from './terminal-preview';
 import { useSettings } from './use-settings';
 
@@ -73,6 +74,11 @@ export function TerminalSettings(): ReactElement {
             value={settings.keepScreenAwake}
             onValueChange={(keepScreenAwake) => saveChanges({ keepScreenAwake })}
           />
+        </Card>
+      </Section>
+      <Section title="Commands">
+        <Card>
+          <SnippetsSettingsRow />
         </Card>
       </Section>
       <Section title="Hardware keyboard">

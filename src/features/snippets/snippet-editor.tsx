@@ -10,9 +10,9 @@ import { snippetFormSchema, type Snippet, type SnippetForm } from '@/domain/snip
 import { useAppContext } from '@/state/app-context';
 import { createId } from '@/state/ids';
 import { deleteSnippet, saveSnippet } from '@/state/snippets';
-import { confirmDiscard } from '../hosts/confirm-discard';
-import { FormTextField } from '../hosts/form-text-field';
-import { useFailureToast } from '../hosts/use-failure-toast';
+import { confirmDiscard } from '@/components/ui/confirm-discard';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 
 interface SnippetEditorProps {
   /** Null creates a snippet. */
@@ -73,7 +73,7 @@ export function SnippetEditor({ snippet, onSaved, onClose }: SnippetEditorProps)
             control={control}
             name="name"
             label="Name"
-            placeholder="Restart nginx"
+            placeholder="e.g. Restart nginx"
             autoFocus={!snippet}
             autoCapitalize="sentences"
             returnKeyType="next"
@@ -87,8 +87,8 @@ export function SnippetEditor({ snippet, onSaved, onClose }: SnippetEditorProps)
             label="Command"
             layout="stacked"
             keyboardType="ascii-capable"
-            placeholder="sudo systemctl restart nginx"
-            className="min-h-40 font-mono text-[14px]"
+            placeholder="e.g. sudo systemctl restart nginx"
+            className="min-h-28 font-mono text-[14px]"
           />
         </Card>
       </Section>

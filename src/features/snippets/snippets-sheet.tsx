@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import Braces from 'lucide-react-native/icons/braces';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,34 +11,27 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { searchSnippets, type Snippet } from '@/domain/snippet';
-import { pasteText } from '@/sessions/terminal/terminal-commands';
-import { sendCommand } from '@/sessions/terminal/terminal-input';
-import { listBroadcastPeerIds } from '@/sessions/workspace/input-broadcast';
-import { useAppContext } from '@/state/app-context';
 import { sortedSnippetsAtom } from '@/state/snippets';
-import { useSession } from '../connection/use-session';
-import { SnippetCard } from './snippet-card';
 import { SnippetEditor } from './snippet-editor';
+import { SnippetRow } from './snippet-row';
 
 interface SnippetsSheetProps {
-  /** The terminal that Insert and Run send to. */
-  sessionId: string;
+  /** Shown above the list. */
+  warning?: string;
+  renderButtons?: (snippet: Snippet) => ReactNode;
   onClose: () => void;
 }
 
-export function SnippetsSheet({ sessionId, onClose }: SnippetsSheetProps): ReactElement {
-  const context = useAppContext();
+/** Lists, searches, adds and edits snippets. */
+export function SnippetsSheet({
+  warning,
+  renderButtons,
+  onClose,
+}: SnippetsSheetProps): ReactElement {
   const snippets = useAtomValue(sortedSnippetsAtom);
-  const isOpen = useSession(sessionId)?.state === 'open';
-  const hasPeers = listBroadcastPeerIds(context, sessionId).length > 0;
   const [query, setQuery] = useState('');
   const [editorTarget, setEditorTarget] = useState<Snippet | 'new' | null>(null);
   const addSnippet = (): void => setEditorTarget('new');
-
-  function sendSnippet(sendText: typeof sendCommand, { command }: Snippet): void {
-    onClose();
-    sendText(context, sessionId, command);
-  }
 
   const emptyState =
     snippets.length === 0 ? (
@@ -67,16 +60,8 @@ export function SnippetsSheet({ sessionId, onClose }: SnippetsSheetProps): React
         {snippets.length > 0 && (
           <SearchField value={query} onChangeText={setQuery} className="mx-4 mb-3.5" />
         )}
-        {snippets.length > 0 && (!isOpen || hasPeers) && (
-          <Notice
-            tone="warning"
-            message={
-              isOpen
-                ? 'Type in all panes is on, so a snippet goes to every pane of this tab.'
-                : 'Connect this pane to insert or run a snippet.'
-            }
-            className="mx-4 mb-3.5"
-          />
+        {snippets.length > 0 && warning !== undefined && (
+          <Notice tone="warning" message={warning} className="mx-4 mb-3.5" />
         )}
         <FlashList
           data={searchSnippets(snippets, query)}
@@ -87,11 +72,9 @@ export function SnippetsSheet({ sessionId, onClose }: SnippetsSheetProps): React
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
           ListEmptyComponent={emptyState}
           renderItem={({ item: snippet }) => (
-            <SnippetCard
+            <SnippetRow
               snippet={snippet}
-              canSend={isOpen}
-              onInsert={() => sendSnippet(pasteText, snippet)}
-              onRun={() => sendSnippet(sendCommand, snippet)}
+              buttons={renderButtons?.(snippet) ?? null}
               onEdit={() => setEditorTarget(snippet)}
             />
           )}

@@ -42,38 +42,40 @@ export function FindBar({
 
   return (
     <View className="ml-1 mr-2 mt-2 flex-row flex-wrap items-center rounded-button border border-border bg-card pl-3">
-      <Search size={16} color={colors.muted} />
-      <Input
-        role="searchbox"
-        aria-label="Find in terminal"
-        placeholder="Find"
-        autoFocus
-        returnKeyType="search"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        className="mx-2 min-h-11 w-24 grow"
-        value={query}
-        onFocus={onFocus}
-        onChangeText={(text) => {
-          setQuery(text);
-          onFind(text, 'first');
-        }}
-        onSubmitEditing={() => onFind(query, 'older')}
-        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
-      />
-      {/* In a narrow pane this group wraps, so that the field keeps its width. */}
-      <View className="ml-auto shrink flex-row items-center">
+      <View className="shrink grow basis-32 flex-row items-center">
+        <Search size={16} color={colors.muted} />
+        <Input
+          role="searchbox"
+          aria-label="Find in terminal"
+          placeholder="Find"
+          autoFocus
+          returnKeyType="search"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          className="mx-2 min-h-11 flex-1"
+          value={query}
+          onFocus={onFocus}
+          onChangeText={(text) => {
+            setQuery(text);
+            onFind(text, 'first');
+          }}
+          onSubmitEditing={() => onFind(query, 'older')}
+          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
+        />
         {shownResult && (
           <Text
             variant="caption"
             tone="muted"
             aria-live="polite"
             numberOfLines={1}
-            className="mr-1 shrink"
+            className="mr-2"
           >
             {formatResult(shownResult)}
           </Text>
         )}
+      </View>
+      {/* In a narrow pane the buttons wrap, so that the field keeps its width. */}
+      <View className="ml-auto flex-row">
         <IconButton
           label="Previous match"
           icon={ChevronUp}

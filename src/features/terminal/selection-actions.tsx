@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useViewSize, type ViewSize } from '@/components/ui/use-view-size';
 import type { SelectionAnchor } from '@/domain/terminal-messages';
 import type { Shortcut } from '@/domain/terminal-shortcuts';
 import { FLOATING_SHADOW } from '@/theme/tokens';
@@ -9,11 +10,6 @@ const EDGE_MARGIN = 8;
 
 /** Clears the touch target of a selection handle. */
 const SELECTION_GAP = 24;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 interface SelectionActionsProps {
   anchor: SelectionAnchor;
@@ -24,8 +20,8 @@ interface SelectionActionsProps {
 /** Above the selection, else below it, else in the middle of the pane. */
 function getPosition(
   anchor: SelectionAnchor,
-  bar: Size,
-  pane: Size,
+  bar: ViewSize,
+  pane: ViewSize,
 ): { left: number; top: number } {
   const maxLeft = pane.width - bar.width - EDGE_MARGIN;
   const maxTop = pane.height - bar.height - EDGE_MARGIN;
@@ -44,8 +40,8 @@ export function SelectionActions({
   canPaste,
   onAction,
 }: SelectionActionsProps): ReactElement {
-  const [paneSize, setPaneSize] = useState<Size | null>(null);
-  const [barSize, setBarSize] = useState<Size | null>(null);
+  const [paneSize, handlePaneLayout] = useViewSize();
+  const [barSize, handleBarLayout] = useViewSize();
   const position = paneSize && barSize ? getPosition(anchor, barSize, paneSize) : { opacity: 0 };
   const actions = [
     { shortcut: 'copy', title: 'Copy', isAvailable: anchor.hasText },
@@ -54,13 +50,13 @@ export function SelectionActions({
   ] as const;
 
   return (
-    <View style={styles.area} onLayout={({ nativeEvent }) => setPaneSize(nativeEvent.layout)}>
+    <View style={styles.area} onLayout={handlePaneLayout}>
       <View
         role="toolbar"
         aria-label="Selection"
         className="absolute flex-row overflow-hidden rounded-button border border-border bg-raised"
         style={[position, { boxShadow: FLOATING_SHADOW }]}
-        onLayout={({ nativeEvent }) => setBarSize(nativeEvent.layout)}
+        onLayout={handleBarLayout}
       >
         {actions
           .filter((action) => action.isAvailable)

@@ -3,15 +3,11 @@ import { createDefaultSettings, FONT_SIZE_RANGE } from '@/domain/settings';
 import type { PageMessage } from '@/domain/terminal-messages';
 import type { Shortcut, WorkspaceShortcut } from '@/domain/terminal-shortcuts';
 import { takeCopyRequest } from '@/sessions/terminal/page-connection';
-import {
-  copySelection,
-  openFind,
-  pasteClipboard,
-  selectAll,
-} from '@/sessions/terminal/terminal-commands';
+import { copySelection, openFind, selectAll } from '@/sessions/terminal/terminal-commands';
 import { useAppContext } from '@/state/app-context';
 import { isLockedAtom } from '@/state/lock/lock-record';
 import { settingsAtom, updateSettings } from '@/state/settings';
+import { requestPaste } from './request-paste';
 
 const DEFAULT_FONT_SIZE = createDefaultSettings('dark').terminalFontSize;
 
@@ -59,10 +55,7 @@ export function usePaneActions(
       case 'copy':
         return copySelection(context, sessionId);
       case 'paste':
-        pasteClipboard(context, sessionId).catch(() =>
-          toast.showError('Couldn’t read the clipboard. Allow pasting, then try again.'),
-        );
-        return;
+        return void requestPaste(context, toast, sessionId);
       case 'selectAll':
         return selectAll(context, sessionId);
       case 'increaseFontSize':

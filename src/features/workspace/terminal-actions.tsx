@@ -1,29 +1,36 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Braces from 'lucide-react-native/icons/braces';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Search from 'lucide-react-native/icons/search';
 import SquareDashedText from 'lucide-react-native/icons/square-dashed-text';
-import type { Dialogs } from '@/components/ui/dialogs';
-import { SnippetsSheet } from '@/features/snippets/snippets-sheet';
+import { SendSnippetSheet } from '@/features/snippets/send-snippet-sheet';
 import { SendKeySheet } from '@/features/terminal/key-bar/send-key-sheet';
+import { requestPaste } from '@/features/terminal/request-paste';
 import { getSession } from '@/sessions/connection/session-atoms';
-import { openFind, pasteClipboard, selectAll } from '@/sessions/terminal/terminal-commands';
+import { openFind, selectAll } from '@/sessions/terminal/terminal-commands';
 import { isBroadcasting, toggleBroadcast } from '@/sessions/workspace/input-broadcast';
+import { openHost } from '@/sessions/workspace/tabs';
 import { getTabOfSession } from '@/sessions/workspace/workspace-state';
 import type { AppContext } from '@/state/app-context';
-import type { SessionAction } from './session-view';
+import type { Overlays, SessionAction } from './session-view';
 
 export function listTerminalActions(
   context: AppContext,
-  dialogs: Dialogs,
+  { dialogs, toast }: Overlays,
   sessionId: string,
 ): SessionAction[] {
   const session = getSession(context, sessionId);
   const hasOutput = session?.hasOpened === true;
   const acceptsInput = session?.state === 'open';
   const tab = getTabOfSession(context, sessionId);
-  const isSplit = tab?.layout.type === 'split';
+  const broadcastAction = {
+    title: 'Type in all panes',
+    icon: RadioTower,
+    isChecked: tab !== null && isBroadcasting(tab),
+    onSelect: () => toggleBroadcast(context, sessionId),
+  };
 
   return [
     {
@@ -39,22 +46,15 @@ export function listTerminalActions(
       isInToolbar: true,
       onSelect: () =>
         void dialogs.showSheet((onAnswer) => (
-          <SnippetsSheet sessionId={sessionId} onClose={() => onAnswer(null)} />
+          <SendSnippetSheet sessionId={sessionId} onClose={() => onAnswer(null)} />
         )),
     },
-    {
-      title: 'Type in all panes',
-      subtitle: isSplit ? undefined : 'Split this tab first',
-      icon: RadioTower,
-      isChecked: isSplit && isBroadcasting(tab),
-      disabled: !isSplit,
-      onSelect: () => toggleBroadcast(context, sessionId),
-    },
+    ...(tab?.layout.type === 'split' ? [broadcastAction] : []),
     {
       title: 'Paste',
       icon: ClipboardPaste,
       disabled: !acceptsInput,
-      onSelect: () => void pasteClipboard(context, sessionId),
+      onSelect: () => void requestPaste(context, toast, sessionId),
     },
     {
       title: 'Select all',
@@ -70,6 +70,11 @@ export function listTerminalActions(
         void dialogs.showSheet((onAnswer) => (
           <SendKeySheet sessionId={sessionId} onClose={() => onAnswer(null)} />
         )),
+    },
+    {
+      title: 'Browse files',
+      icon: ArrowDownUp,
+      onSelect: () => session && openHost(context, session.hostId, { kind: 'sftp' }),
     },
   ];
 }

@@ -7,7 +7,11 @@ import {
 } from '@/sessions/workspace/workspace-state';
 import { getSessionView } from './session-views';
 import type { WorkspaceCoverage } from './workspace-coverage';
-import { isSmallWindow, type WorkspaceEdges } from './workspace-geometry';
+import {
+  canShowSessionBesideHostList,
+  isSmallWindow,
+  type WorkspaceEdges,
+} from './workspace-geometry';
 
 export interface WorkspacePlacement {
   isCollapsed: boolean;
@@ -29,8 +33,9 @@ export function useWorkspacePlacement(isHostsTab: boolean): WorkspacePlacement {
   const activeTab = useAtomValue(activeTabAtom);
   const needsFullScreen = activeTab !== null && getSessionView(activeTab.kind).isFullScreen;
   const coversNavigator = isSmallWindow(layout) || needsFullScreen;
+  const keepsHostList = !needsFullScreen && canShowSessionBesideHostList(layout);
   const [isCollapsed, setIsCollapsed] = useAtom(
-    coversNavigator ? isWorkspaceInFrontAtom : isHostListCollapsedAtom,
+    keepsHostList ? isHostListCollapsedAtom : isWorkspaceInFrontAtom,
   );
   const edges = {
     collapsed: coversNavigator ? 0 : layout.railEnd,

@@ -1,5 +1,5 @@
 import type { Layout } from '@/components/ui/use-layout';
-import { getPaneArea, TAB_STRIP_HEIGHT } from './workspace-geometry';
+import { canShowSessionBesideHostList, getPaneArea, TAB_STRIP_HEIGHT } from './workspace-geometry';
 
 const PHONE: Layout = {
   width: 390,
@@ -14,9 +14,23 @@ const PHONE: Layout = {
 const OPTIONS = {
   workspaceWidth: 390,
   isHostListCollapsed: true,
+  isSplit: false,
+  hasTabStrip: true,
   keyboardHeight: 0,
   keyBarHeight: 100,
 };
+
+describe('canShowSessionBesideHostList', () => {
+  it.each([
+    [834, 1194, false],
+    [1032, 1376, false],
+    [1080, 810, true],
+  ])('for a %d by %d window returns %s', (width, height, expected) => {
+    const tablet = { ...PHONE, width, height, isCompact: false, railEnd: 76 };
+
+    expect(canShowSessionBesideHostList(tablet)).toBe(expected);
+  });
+});
 
 describe('getPaneArea', () => {
   it('lies between the tab strip and the key bar above the home bar', () => {
@@ -29,6 +43,10 @@ describe('getPaneArea', () => {
     const { top, height } = getPaneArea(PHONE, { ...OPTIONS, keyboardHeight: 336 });
 
     expect(top + height).toBe(844 - 336 - 100);
+  });
+
+  it('starts below the status bar when the tab strip is hidden', () => {
+    expect(getPaneArea(PHONE, { ...OPTIONS, hasTabStrip: false }).top).toBe(47);
   });
 
   it('avoids the side insets in landscape', () => {

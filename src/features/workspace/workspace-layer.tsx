@@ -1,32 +1,26 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useBackHandler } from '@/components/ui/use-back-handler';
 import { useLayout } from '@/components/ui/use-layout';
-import { listSessionIds, type Frame } from '@/domain/split-layout';
-import { getKeyBarHeight, KeyBar } from '@/features/terminal/key-bar/key-bar';
-import { sessionsAtom } from '@/sessions/connection/session-atoms';
+import { KeyBar } from '@/features/terminal/key-bar/key-bar';
 import { watchInterruptions } from '@/sessions/interruptions';
 import {
   activeTabAtom,
   showRequestCountAtom,
   tabsAtom,
-  type Tab,
 } from '@/sessions/workspace/workspace-state';
 import { useAppContext } from '@/state/app-context';
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 import { EmptyWorkspace } from './empty-workspace';
 import { HideableView } from './hideable-view';
 import { HostListHandle } from './host-list-handle';
-import { getSessionView } from './session-views';
 import { TabPanes } from './tab-panes';
 import { TabStrip } from './tab-strip';
-import { useHasHardwareKeyboard } from './use-hardware-keyboard';
+import { usePaneAreas } from './use-pane-areas';
 import { useWorkspacePlacement } from './use-workspace-placement';
 import { workspaceCoverageAtom } from './workspace-coverage';
-import { getPaneArea } from './workspace-geometry';
 
 interface WorkspaceLayerProps {
   isHostsTab: boolean;
@@ -40,13 +34,10 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
   const layout = useLayout();
   const tabs = useAtomValue(tabsAtom);
   const activeTab = useAtomValue(activeTabAtom);
-  const sessions = useAtomValue(sessionsAtom);
-  const hasHardwareKeyboard = useHasHardwareKeyboard();
+  const placement = useWorkspacePlacement(isHostsTab);
   const { isCollapsed, setIsCollapsed, isShown, isFullScreen, coverage, edges, edge, width } =
-    useWorkspacePlacement(isHostsTab);
-  // A keyboard that belongs to another screen must not resize the hidden terminals.
-  const systemKeyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const keyboardHeight = isShown ? systemKeyboardHeight : 0;
+    placement;
+  const { keyboardHeight, hasTabStrip, hasKeyBar, getTabArea } = usePaneAreas(placement);
   const showHostList = (): void => setIsCollapsed(false);
 
   useEffect(() => watchInterruptions(context), [context]);
@@ -62,26 +53,6 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
   const edgeX = useSharedValue(edge);
   useEffect(() => edgeX.set(withTiming(edge, { duration: MOTION_DURATION_MS })), [edge, edgeX]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: edgeX.get() }] }));
-
-  function hasKeyBar(tab: Tab): boolean {
-    const sessionIds = listSessionIds(tab.layout);
-    const hasOpenPane = sessions.some(
-      ({ id, state }) => state === 'open' && sessionIds.includes(id),
-    );
-    return getSessionView(tab.kind).hasKeyBar && hasOpenPane && !hasHardwareKeyboard;
-  }
-
-  function getTabArea(tab: Tab): Frame {
-    if (getSessionView(tab.kind).isFullScreen && (isFullScreen || tab !== activeTab)) {
-      return { left: 0, top: 0, width: layout.width, height: layout.height };
-    }
-    return getPaneArea(layout, {
-      workspaceWidth: width,
-      isHostListCollapsed: isCollapsed,
-      keyboardHeight,
-      keyBarHeight: hasKeyBar(tab) ? getKeyBarHeight(layout) : 0,
-    });
-  }
 
   const { insets } = layout;
   const paddingLeft = coverage === 'navigator' ? insets.left : 0;
@@ -101,8 +72,11 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
             className="flex-1"
             style={{ width, paddingTop: insets.top, paddingLeft, paddingRight: insets.right }}
           >
-            {!isFullScreen && (
-              <TabStrip onBack={coverage === 'navigator' ? showHostList : undefined} />
+            {hasTabStrip && (
+              <TabStrip
+                width={width}
+                onBack={coverage === 'navigator' ? showHostList : undefined}
+              />
             )}
             {!activeTab && <EmptyWorkspace />}
           </View>

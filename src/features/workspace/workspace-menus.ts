@@ -7,13 +7,16 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import X from 'lucide-react-native/icons/x';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import type { Dialogs } from '@/components/ui/dialogs';
+import { getHostName } from '@/domain/host';
 import { canSplit, MAX_PANE_COUNT } from '@/domain/split-layout';
 import { isSessionActive } from '@/sessions/connection/session';
+import { getSession } from '@/sessions/connection/session-atoms';
 import { closeSession, connectSession } from '@/sessions/connection/session-lifecycle';
 import { splitPane } from '@/sessions/workspace/panes';
 import type { Tab, TabSummary } from '@/sessions/workspace/workspace-state';
 import type { AppContext } from '@/state/app-context';
 import { requestCloseTab } from './request-close-tab';
+import type { Overlays } from './session-view';
 import { getSessionView } from './session-views';
 import { promptNewTab, promptRenameTab, promptSplitHost } from './workspace-commands';
 
@@ -76,10 +79,12 @@ export function showTabMenu(context: AppContext, dialogs: Dialogs, tab: TabSumma
 /** The actions of the active pane, then those of its tab. */
 export function showMoreMenu(
   context: AppContext,
-  dialogs: Dialogs,
+  overlays: Overlays,
   tab: TabSummary,
   sessionId: string,
 ): void {
+  const { dialogs } = overlays;
+  const host = getSession(context, sessionId)?.hops.at(-1)?.host;
   const connectionAction: SheetAction = isSessionActive(tab)
     ? {
         title: 'Disconnect',
@@ -90,8 +95,9 @@ export function showMoreMenu(
 
   dialogs.showActions({
     title: tab.title,
+    subtitle: host && tab.paneCount > 1 ? `Active pane: ${getHostName(host)}` : undefined,
     actions: [
-      ...getSessionView(tab.kind).listActions(context, dialogs, sessionId),
+      ...getSessionView(tab.kind).listActions(context, overlays, sessionId),
       connectionAction,
       { title: 'New tab', icon: Plus, onSelect: () => void promptNewTab(context) },
       ...listTabActions(context, dialogs, tab),

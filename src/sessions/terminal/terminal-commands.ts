@@ -41,9 +41,12 @@ export function pasteText(context: AppContext, sessionId: string, text: string):
   }
 }
 
-export async function pasteClipboard(context: AppContext, sessionId: string): Promise<void> {
+/** Resolves false when the clipboard holds no text. */
+export async function pasteClipboard(context: AppContext, sessionId: string): Promise<boolean> {
   postToPage(context, sessionId, { type: 'clearSelection' });
-  pasteText(context, sessionId, await context.services.clipboard.readText());
+  const text = await context.services.clipboard.readText();
+  pasteText(context, sessionId, text);
+  return text !== '';
 }
 
 export function copySelection(context: AppContext, sessionId: string): void {

@@ -11,12 +11,12 @@ import type { AppContext } from '@/state/app-context';
 import { getSession } from '../connection/session-atoms';
 import { removeSession } from '../connection/session-lifecycle';
 import { startSession } from './start-session';
-import { closeTab } from './tabs';
+import { closeTab, showTab } from './tabs';
 import { getTab, getTabOfSession, updateTab } from './workspace-state';
 
 /**
  * Opens a pane beside or below the pane of `sessionId`, on `hostId` or else on the same host.
- * Does nothing when the tab already has MAX_PANE_COUNT panes.
+ * A narrow window then hides the host list. Does nothing when the tab already has MAX_PANE_COUNT panes.
  */
 export function splitPane(
   context: AppContext,
@@ -35,6 +35,7 @@ export function splitPane(
     activeSessionId: newSessionId,
     isMaximized: false,
   });
+  showTab(context, tab.id);
 }
 
 /** Ends the pane's session. Closing the only pane closes its tab. */

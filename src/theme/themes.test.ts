@@ -16,12 +16,38 @@ function getContrastRatio(first, second) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** The colour that a class such as `bg-primary/10` paints over `surface`. */
+function getTint(color: string, surface: string): string {
+  const surfaceChannels = parseHexColor(surface);
+  const channels = parseHexColor(color).map((channel, index) =>
+    Math.round(0.1 * channel + 0.9 * (surfaceChannels[index] ?? 0)),
+  );
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
 describe.each(THEMES)('$name', ({ colors, terminal }) => {
   it.each(['background', 'card'])('reaches 4.5:1 with every text role on %s', (surface) => {
     const failingRoles = TEXT_ROLES.filter(
       (role) => getContrastRatio(colors[role], colors[surface]) < 4.5,
     );
     expect(failingRoles).toEqual([]);
+  });
+
+  it.each(['background', 'card'])(
+    'reaches 4.5:1 with every text role on its own tint of %s',
+    (surface) => {
+      const failingRoles = TEXT_ROLES.filter(
+        (role) =>
+          role !== 'foreground' &&
+          getContrastRatio(colors[role], getTint(colors[role], colors[surface])) < 4.5,
+      );
+      expect(failingRoles).toEqual([]);
+    },
+  );
+
+  it.each(['background', 'card'])('reaches 4.5:1 with muted on a selected row of %s', (surface) => {
+    const rowColor = getTint(colors.primary, colors[surface]);
+    expect(getContrastRatio(colors.muted, rowColor)).toBeGreaterThanOrEqual(4.5);
   });
 
   it('reaches 4.5:1 with onPrimary on primary', () => {

@@ -13,11 +13,11 @@ export const dracula: Theme = {
     border: '#424558',
     foreground: '#f8f8f2',
     muted: '#a9b0d0',
-    primary: '#bd93f9',
+    primary: '#c49ffa',
     onPrimary: '#1d1e27',
     success: '#50fa7b',
     warning: '#f1fa8c',
-    destructive: '#ff8585',
+    destructive: '#ff9090',
   },
   terminal: {
     background: '#21222c',

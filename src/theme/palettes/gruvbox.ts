@@ -17,7 +17,7 @@ export const gruvbox: Theme = {
     onPrimary: '#1d2021',
     success: '#b8bb26',
     warning: '#fe9a45',
-    destructive: '#ff8070',
+    destructive: '#ff8576',
   },
   terminal: {
     background: '#1d2021',

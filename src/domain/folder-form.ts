@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { folderSchema } from './folder';
 
-const MAX_NAME_LENGTH = 80;
+export const MAX_FOLDER_NAME_LENGTH = 80;
 
 export const FOLDER_COLORS = {
   Blue: '#4a9eea',
@@ -21,7 +21,7 @@ export const folderFormSchema = folderSchema.omit({ collapsed: true, sortIndex: 
     .string()
     .trim()
     .min(1, 'Enter a name.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+    .max(MAX_FOLDER_NAME_LENGTH, `Use ${MAX_FOLDER_NAME_LENGTH} characters or fewer.`),
 });
 
 export type FolderDraft = z.infer<typeof folderFormSchema>;

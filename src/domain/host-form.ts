@@ -10,11 +10,11 @@ export interface HostDraft extends Omit<Host, 'secretRef' | 'pinned' | 'lastUsed
   password?: string | null;
 }
 
-const MAX_TEXT_LENGTH = 255;
+export const MAX_TEXT_LENGTH = 255;
 /** `DOMAIN\account`. */
 const LOGON_NAME_PATTERN = /^([^\\]+)\\(.+)$/;
 
-const singleLineSchema = z
+export const singleLineSchema = z
   .string()
   .trim()
   .max(MAX_TEXT_LENGTH, `Use ${MAX_TEXT_LENGTH} characters or fewer.`)

@@ -31,6 +31,15 @@ test('encoding writes the version 1 format', () => {
   expect(JSON.parse(encodeBackup(result.contents, fixture.exportedAt))).toEqual(fixture);
 });
 
+test.each([
+  ['joined into one line', ' gate\r\nway ', 'gate way'],
+  ['cut to 255 characters', 'a'.repeat(300), 'a'.repeat(255)],
+])('a label is %s', (_name, label, expectedLabel) => {
+  expect(decodeWithChanges({ hosts: [{ ...gate, label }] })).toMatchObject({
+    contents: { hosts: [{ label: expectedLabel }] },
+  });
+});
+
 test('a truncated file is refused', () => {
   expect(decodeBackup(JSON.stringify(fixture).slice(0, -20))).toEqual(
     createProblemMatcher('incomplete'),
@@ -44,6 +53,9 @@ test.each([
   ['an invalid port', { hosts: [{ ...gate, port: 0 }] }, 'hosts.0.port'],
   ['101 nested folders', { folders: createChain(fixture.folders[0], 'parentId', 101) }, 'nested'],
   ['101 chained hosts', { hosts: createChain(gate, 'jumpHostId', 101) }, 'jump hosts'],
+  ['a two-line username', { hosts: [{ ...gate, username: 'ops\nroot' }] }, 'hosts.0.username'],
+  ['a two-line domain', { hosts: [{ ...gate, rdpDomain: 'A\nB' }] }, 'hosts.0.rdpDomain'],
+  ['a blank folder name', { folders: [{ ...fixture.folders[0], name: ' ' }] }, 'folders.0.name'],
   ['a repeated id', { hosts: [gate, gate] }, '“hosts”'],
   ['a second command line', { hosts: [{ ...gate, startupCommand: 'ls\rid' }] }, 'startupCommand'],
   [

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { customImageSchema } from '../custom-image';
 import { folderSchema } from '../folder';
+import { MAX_FOLDER_NAME_LENGTH } from '../folder-form';
 import { hostSchema } from '../host';
 import { isValidAddress } from '../host-address';
+import { MAX_TEXT_LENGTH, singleLineSchema } from '../host-form';
 import { timestampSchema } from '../record-fields';
 import { settingsSchema } from '../settings';
 import { snippetSchema } from '../snippet';
@@ -19,31 +21,45 @@ const BACKUP_VERSION = 1;
 /** Far above any real folder depth or jump chain. Resolving a chain takes quadratic time. */
 const MAX_CHAIN_LENGTH = 100;
 
+/** A name is only displayed, so one that its editor would refuse is cut to one line that fits. */
+function createNameSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite((name) =>
+    name
+      .replace(/[^\x20-\x7e\xa0-\uffff]+/g, ' ')
+      .trim()
+      .slice(0, maxLength),
+  );
+}
+
 /** An allow list, so that a field added to `hostSchema` does not reach a backup unnoticed. */
 const backupHostSchema = hostSchema
   .pick({
     id: true,
-    label: true,
     port: true,
     protocol: true,
-    username: true,
     authMethod: true,
     jumpHostId: true,
     folderId: true,
     iconRef: true,
     terminalThemeId: true,
-    rdpDomain: true,
     rdpNativeResolution: true,
     pinned: true,
     lastUsedAt: true,
     createdAt: true,
   })
   .extend({
+    label: createNameSchema(MAX_TEXT_LENGTH),
+    username: singleLineSchema,
+    rdpDomain: singleLineSchema.nullable(),
     address: z.string().refine(isValidAddress),
     startupCommand: startupCommandSchema.nullable(),
     /** The user matches each distinct name to a stored key during the import. */
     keyName: z.string().nullable(),
   });
+
+const backupFolderSchema = folderSchema.extend({
+  name: createNameSchema(MAX_FOLDER_NAME_LENGTH).min(1),
+});
 
 const appearanceSchema = settingsSchema.pick({
   uiThemeId: true,
@@ -57,7 +73,7 @@ function hasUniqueIds(records: readonly { id: string }[]): boolean {
 }
 
 const contentsSchema = z.object({
-  folders: z.array(folderSchema).refine(hasUniqueIds),
+  folders: z.array(backupFolderSchema).refine(hasUniqueIds),
   hosts: z.array(backupHostSchema).refine(hasUniqueIds),
   images: z.array(customImageSchema).refine(hasUniqueIds),
   // A trust record gets a new id on import, so that it cannot overwrite a stored one.

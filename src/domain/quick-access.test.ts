@@ -1,5 +1,5 @@
 import { createTestHost } from '../../test/support/test-records';
-import { formatLastUsed, listQuickAccessHosts } from './quick-access';
+import { formatLastUsed, listNewestHosts, listQuickAccessHosts } from './quick-access';
 
 function listIds(hostFields) {
   const hosts = new Map(hostFields.map((fields) => [fields.id, createTestHost(fields)]));
@@ -32,6 +32,15 @@ describe('listQuickAccessHosts', () => {
   it('returns at most 8 hosts', () => {
     const hosts = Array.from({ length: 9 }, (_, index) => ({ id: `web${index}`, pinned: true }));
     expect(listIds(hosts)).toHaveLength(8);
+  });
+});
+
+describe('listNewestHosts', () => {
+  it('omits the oldest of 9 hosts', () => {
+    const hosts = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((day) =>
+      createTestHost({ id: `web${day}`, createdAt: `2026-03-0${day}T10:00:00.000Z` }),
+    );
+    expect(listNewestHosts(new Map(hosts.map((host) => [host.id, host])))).toEqual(hosts.slice(1));
   });
 });
 

@@ -20,6 +20,18 @@ export function listQuickAccessHosts(hosts: ReadonlyMap<string, Host>): Host[] {
   return [...pinnedHosts, ...recentHosts].slice(0, QUICK_ACCESS_LIMIT);
 }
 
+/** What Home lists until a host is pinned or used: the latest additions, by name. */
+export function listNewestHosts(hosts: ReadonlyMap<string, Host>): Host[] {
+  const newestHosts = Array.from(hosts.values(), (host) => ({
+    host,
+    time: Date.parse(host.createdAt),
+  }))
+    .sort((first, second) => second.time - first.time)
+    .slice(0, QUICK_ACCESS_LIMIT)
+    .map(({ host }) => host);
+  return sortByName(newestHosts, getHostName);
+}
+
 export function formatLastUsed(lastUsedAt: string, now: Date): string {
   const time = dayjs(lastUsedAt);
   const minuteCount = dayjs(now).diff(time, 'minute');

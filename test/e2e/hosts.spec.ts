@@ -8,14 +8,10 @@ import {
   chooseMenuAction,
   fillNewHost,
   getTreeItem,
+  LONG_PRESS_MS,
 } from './support/hosts';
+import { pressButton } from './support/press-button';
 import { getBox } from './support/workspace';
-
-const LONG_PRESS_MS = 900;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getIconColor(page: Page, folderName: string): Promise<string | null> {
   // The first icon is the chevron.
@@ -125,6 +121,14 @@ test.describe('on a fresh install', () => {
     expect(values.join()).not.toContain('hunter2');
   });
 
+  test('saving without a key says why, as the Key row can be out of view', async ({ page }) => {
+    const editor = await fillNewHost(page, { label: 'web', address: 'web.example.com' });
+    await editor.getByRole('radio', { name: 'Key' }).click();
+    await pressButton(page, 'Save');
+
+    await expect(page.getByText('Not saved. Choose a key')).toBeVisible();
+  });
+
   test('a new folder appears in the tree', async ({ page }) => {
     await pressButton(page, 'Add');
     await pressButton(page, 'New folder');
@@ -174,5 +178,23 @@ test.describe('on a phone', () => {
     await page.setViewportSize({ ...SCREEN_SIZES.phone, height: 140 });
 
     await expect(nameField).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: SCREEN_SIZES['phone-landscape'] });
+  test.beforeEach(({ openApp }) => openApp({ scenario: 'sample', path: '/hosts' }));
+
+  test('a host’s menu shows its last action without scrolling', async ({ page }) => {
+    await getTreeItem(page, 'bastion').getByRole('button', { name: 'More' }).click();
+
+    await expect(page.getByRole('button', { name: 'Delete' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a sheet that scrolls keeps its buttons in view', async ({ page }) => {
+    await chooseMenuAction(page, 'bastion', 'Edit');
+    await pressButton(page, /^Terminal theme/);
+
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
   });
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './support/press-button';
 
 import { setPasscode } from '@/state/lock/passcode';
 
@@ -19,10 +20,6 @@ import { getTerminal } from './support/terminal';
 
 const CSV_TEXT =
   'Name,Address,Folder\nweb,10.0.0.1,Acme/Web\ndb,10.0.0.2,Acme\nnas,10.0.0.3,Home\n';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function previewFile(page: Page, name: string, text: string): Promise<void> {
   await openImportSheet(page);

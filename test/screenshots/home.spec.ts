@@ -1,10 +1,17 @@
 import { expect, test } from '../e2e/support/fixtures';
+import { createTestHost, storeTestRecords } from '../support/test-records';
 import { capture } from './support/capture';
 
 test('Home on a fresh install', async ({ page, openApp }) => {
   await openApp();
   await expect(page.getByRole('button', { name: 'Add your first host' })).toBeVisible();
   await capture(page, 'home-empty');
+});
+
+test('Home before the first connection', async ({ page, openApp }) => {
+  await openApp({ seed: (context) => storeTestRecords(context, { hosts: [createTestHost()] }) });
+  await expect(page.getByText('Your hosts')).toBeVisible();
+  await capture(page, 'home-first-host');
 });
 
 test('Home with hosts', async ({ page, openApp }) => {
@@ -22,5 +29,6 @@ test('Home in Reduce mode with an open session', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Split' })).toBeVisible();
   await page.goBack();
   await expect(page.getByText('Open sessions')).toBeVisible();
+  await page.getByRole('button', { name: 'SSH', exact: true }).scrollIntoViewIfNeeded();
   await capture(page, 'home-reduced');
 });

@@ -1,16 +1,12 @@
-import type { Page } from '@playwright/test';
 import type { AppContext } from '@/state/app-context';
 import { hostCollection } from '@/state/collections';
 import { getStorageKey } from '@/state/storage/collection';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseJumpHost, chooseMenuAction, getTreeItem } from '../e2e/support/hosts';
+import { pressButton } from '../e2e/support/press-button';
 import { getTerminal } from '../e2e/support/terminal';
 import { createTestFolder, createTestHost, storeTestRecords } from '../support/test-records';
 import { capture } from './support/capture';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function storeDamagedLibrary(context: AppContext): Promise<void> {
   await storeTestRecords(context, {
@@ -86,6 +82,7 @@ test('no hosts, and a new one', async ({ page, openApp }) => {
   await capture(page, 'hosts-empty');
 
   await pressButton(page, 'Add');
+  await capture(page, 'hosts-add');
   await pressButton(page, 'New host');
   await page.getByRole('radio', { name: 'Remote Desktop' }).click();
   await capture(page, 'host-editor-rdp');

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { AppContext } from '@/state/app-context';
 import { knownHostCollection } from '@/state/collections';
 import { generateKey, importKey } from '@/state/keys';
@@ -6,6 +5,7 @@ import { getStorageKey } from '@/state/storage/collection';
 import { createFakePrivateKey } from '../../dev/key-tool.fake';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseFile } from '../e2e/support/import';
+import { pressButton } from '../e2e/support/press-button';
 import { createTestHost, storeTestRecords } from '../support/test-records';
 import { storeTestTrustRecords } from '../support/test-trust-records';
 import { capture } from './support/capture';
@@ -22,10 +22,6 @@ async function storeKeys(context: AppContext): Promise<void> {
   });
   const hosts = ['bastion', 'web-01'].map((id) => createTestHost({ id, authMethod: 'key', keyId }));
   await storeTestRecords(context, { hosts });
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 test('no keys, and adding one', async ({ page, openApp }) => {
@@ -85,6 +81,8 @@ test('trusted hosts with an unreadable record', async ({ page, openApp }) => {
     seed: async (context) => {
       await storeKeys(context);
       await storeTestTrustRecords(context);
+      const hosts = [createTestHost({ id: 'gate', label: 'Office gateway' })];
+      await storeTestRecords(context, { hosts });
       const storageKey = getStorageKey(knownHostCollection, 'damaged');
       await context.services.keyValueStore.writeValues([[storageKey, '{']]);
     },

@@ -1,4 +1,5 @@
 import { expect, test } from '../e2e/support/fixtures';
+import { pressButton } from '../e2e/support/press-button';
 import { capture } from './support/capture';
 
 const SECTIONS = {
@@ -17,7 +18,7 @@ test('Settings list and search', async ({ page }) => {
   await capture(page, 'settings');
   await search.fill('theme');
   await capture(page, 'settings-search');
-  await search.fill('telemetry');
+  await search.fill('wallpaper');
   await capture(page, 'settings-no-results');
 });
 
@@ -26,6 +27,13 @@ test('Settings: the row of a search result', async ({ page }) => {
   await page.getByRole('button', { name: /^Reduce mode/ }).click();
   await expect(page.getByTestId('highlight:Reduce mode')).toBeInViewport({ ratio: 1 });
   await capture(page, 'settings-result');
+});
+
+test('Settings: the licences of the libraries', async ({ page }) => {
+  await pressButton(page, 'Open-source notices');
+  await pressButton(page, /^Libraries and fonts/);
+  await expect(page.getByRole('dialog').getByText('MIT').first()).toBeVisible();
+  await capture(page, 'settings-libraries');
 });
 
 for (const [name, title] of Object.entries(SECTIONS)) {

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { createContext, type ReactElement } from 'react';
-import { TILE_RADIUS_RATIO } from '../ui/icon-tile';
+import { TILE_RADIUS_RATIO } from '../ui/tile';
 
 /** The URI of each of the user's own images, by `iconRef`. */
 export const ImageUrisContext = createContext<ReadonlyMap<string, string>>(new Map());

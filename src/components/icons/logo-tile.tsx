@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { parseHexColor } from '@/theme/color';
-import { TILE_RADIUS_RATIO } from '../ui/icon-tile';
+import { Tile } from '../ui/tile';
 import type { Logo } from './logo';
 
 const MARK_RATIO = 0.6;
@@ -15,16 +14,7 @@ export function LogoTile({ logo, size }: { logo: Logo; size: number }): ReactEle
   const markSize = Math.round(size * MARK_RATIO);
 
   return (
-    <View
-      aria-hidden
-      className="items-center justify-center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * TILE_RADIUS_RATIO,
-        backgroundColor: logo.color,
-      }}
-    >
+    <Tile color={logo.color} size={size}>
       <Svg
         width={markSize}
         height={markSize}
@@ -34,6 +24,6 @@ export function LogoTile({ logo, size }: { logo: Logo; size: number }): ReactEle
           <Path key={index} d={path} fill={isLight ? '#14171e' : '#ffffff'} />
         ))}
       </Svg>
-    </View>
+    </Tile>
   );
 }

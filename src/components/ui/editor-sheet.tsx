@@ -11,6 +11,10 @@ import { useLayout } from './use-layout';
 
 /** Leaves a field's error line visible above the keyboard. */
 const KEYBOARD_CLEARANCE = 40;
+const HEADER_HEIGHT = 72;
+const FOOTER_HEIGHT = 75;
+/** Fits an empty state with its button. */
+const MIN_HEIGHT = 420;
 
 interface EditorSheetProps {
   title: string;
@@ -23,6 +27,8 @@ interface EditorSheetProps {
   action?: ReactNode;
   /** True wraps `children` in a padded scroll view; false is for a sheet with its own list. */
   isScrollable?: boolean;
+  /** The estimated height of a short list, so that the sheet is not mostly empty. */
+  contentHeight?: number;
   /** Stays visible under the content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -36,12 +42,19 @@ export function EditorSheet({
   isSaving,
   action,
   isScrollable = true,
+  contentHeight = Infinity,
   footer,
   children,
 }: EditorSheetProps): ReactElement {
   const { isShort } = useLayout();
   return (
-    <SheetFrame label={title} variant="editor" avoidsKeyboard={!isScrollable} onClose={onClose}>
+    <SheetFrame
+      label={title}
+      variant="editor"
+      maxHeight={Math.max(MIN_HEIGHT, contentHeight + HEADER_HEIGHT + (footer ? FOOTER_HEIGHT : 0))}
+      avoidsKeyboard={!isScrollable}
+      onClose={onClose}
+    >
       <View
         className={mergeClasses('flex-row items-center gap-3 px-4', isShort ? 'py-2' : 'py-3.5')}
       >

@@ -5,6 +5,7 @@ import { mergeClasses } from './class-names';
 import type { IconComponent } from './icon';
 import { Logo } from './logo';
 import { Text } from './text';
+import { useLayout } from './use-layout';
 
 interface EmptyStateProps {
   /** Defaults to the app's logo. */
@@ -24,22 +25,41 @@ export function EmptyState({
   className,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useLayout();
+  const iconSize = isShort ? 44 : 56;
   return (
-    <View className={mergeClasses('items-center justify-center px-5 py-6', className)}>
+    <View
+      className={mergeClasses(
+        'items-center justify-center px-5',
+        isShort ? 'py-4' : 'py-6',
+        className,
+      )}
+    >
       {Icon ? (
-        <View className="h-14 w-14 items-center justify-center rounded-card bg-primary/10">
-          <Icon size={26} color={colors.primary} />
+        <View
+          className="items-center justify-center rounded-card bg-primary/10"
+          style={{ width: iconSize, height: iconSize }}
+        >
+          <Icon size={isShort ? 22 : 26} color={colors.primary} />
         </View>
       ) : (
-        <Logo size={56} />
+        <Logo size={iconSize} />
       )}
-      <Text role="heading" variant="headline" className="mt-4 text-center">
+      <Text
+        role="heading"
+        variant="headline"
+        className={mergeClasses('text-center', isShort ? 'mt-2.5' : 'mt-4')}
+      >
         {title}
       </Text>
       <Text tone="muted" className="mt-1.5 max-w-[340px] text-center text-[14px] leading-[20px]">
         {message}
       </Text>
-      {children ? <View className="mt-5 w-full max-w-[340px] gap-2">{children}</View> : null}
+      {children ? (
+        <View className={mergeClasses('w-full max-w-[340px] gap-2', isShort ? 'mt-3' : 'mt-5')}>
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

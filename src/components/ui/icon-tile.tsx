@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { IconComponent } from './icon';
+import { Tile } from './tile';
 
-export const TILE_RADIUS_RATIO = 0.29;
 const GLYPH_RATIO = 0.56;
 
 interface IconTileProps {
@@ -14,17 +13,8 @@ interface IconTileProps {
 
 export function IconTile({ icon: Icon, color, size = 38 }: IconTileProps): ReactElement {
   return (
-    <View
-      aria-hidden
-      className="items-center justify-center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * TILE_RADIUS_RATIO,
-        backgroundColor: color,
-      }}
-    >
+    <Tile color={color} size={size}>
       <Icon size={Math.round(size * GLYPH_RATIO)} color="#ffffff" />
-    </View>
+    </Tile>
   );
 }

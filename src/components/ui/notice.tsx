@@ -1,24 +1,17 @@
-import { cva } from 'class-variance-authority';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { applyOpacity } from '@/theme/color';
 import { useTheme } from '@/theme/theme-context';
+import { Button } from './button';
 import { mergeClasses } from './class-names';
 import { Text } from './text';
 
-const getNoticeClasses = cva('flex-row gap-2.5 rounded-button border px-3.5 py-3', {
-  variants: {
-    tone: {
-      primary: 'border-primary/30 bg-primary/10',
-      success: 'border-success/30 bg-success/10',
-      warning: 'border-warning/30 bg-warning/10',
-      destructive: 'border-destructive/40 bg-destructive/10',
-    },
-  },
-});
+/** A light theme's `warning` is brown, so that text is legible. Its tint would look grey. */
+const LIGHT_WARNING_TINT = '#f5a300';
 
 const ICONS = {
   primary: Info,
@@ -31,7 +24,7 @@ interface NoticeProps {
   tone?: keyof typeof ICONS;
   title?: string;
   message: string;
-  /** Buttons under the message. */
+  /** Usually a `NoticeButton`. */
   children?: ReactNode;
   className?: string;
 }
@@ -44,11 +37,14 @@ export function Notice({
   className,
 }: NoticeProps): ReactElement {
   const Icon = ICONS[tone];
-  const color = useTheme().colors[tone];
+  const { colors, colorScheme } = useTheme();
+  const color = colors[tone];
+  const tint = tone === 'warning' && colorScheme === 'light' ? LIGHT_WARNING_TINT : color;
   return (
     <View
       role={tone === 'destructive' ? 'alert' : 'status'}
-      className={mergeClasses(getNoticeClasses({ tone }), className)}
+      className={mergeClasses('flex-row gap-2.5 rounded-button border px-3.5 py-3', className)}
+      style={{ backgroundColor: applyOpacity(tint, 0.1), borderColor: applyOpacity(tint, 0.35) }}
     >
       <Icon size={18} color={color} />
       <View className="flex-1 gap-0.5">
@@ -62,4 +58,9 @@ export function Notice({
       </View>
     </View>
   );
+}
+
+/** The outline keeps it distinct from the notice's tint in a dark theme. */
+export function NoticeButton(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button variant="secondary" size="small" className="border border-muted/30" {...props} />;
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { mergeClasses } from './class-names';
+import { CONTEXT_MENU_PRESS_PROPS } from './context-menu-press';
 import { Highlight } from './highlight';
 import { Text, type TextTone } from './text';
 
@@ -17,6 +18,8 @@ interface RowProps {
   tone?: TextTone;
   onPress?: () => void;
   hasChevron?: boolean;
+  /** True inside a context menu, whose long press must not also call `onPress`. */
+  hasContextMenu?: boolean;
   /** Makes the row a radio button, with a tick when true. */
   isChecked?: boolean;
   /** Tints the row, as the current item of a list beside its detail. */
@@ -34,6 +37,7 @@ export function Row({
   tone,
   onPress,
   hasChevron = false,
+  hasContextMenu = false,
   isChecked,
   isSelected = false,
   disabled = false,
@@ -43,7 +47,7 @@ export function Row({
   const rowClasses = mergeClasses(
     'min-h-12 flex-row items-center gap-3 px-4 py-2.5',
     subtitle !== undefined && 'min-h-[60px]',
-    isSelected && 'bg-primary/15',
+    isSelected && 'bg-primary/10',
     disabled && 'opacity-40',
     className,
   );
@@ -77,6 +81,7 @@ export function Row({
   }
   return (
     <Pressable
+      {...(hasContextMenu && CONTEXT_MENU_PRESS_PROPS)}
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
       disabled={disabled}

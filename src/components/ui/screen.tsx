@@ -32,7 +32,6 @@ interface ScreenProps {
   /** Outlines the `Row` or `Section` with this title, and scrolls to it. */
   highlightedTitle?: string;
   children: ReactNode;
-  className?: string;
 }
 
 /** A tab's screen or one of its columns: a large title below the status bar, then the content. */
@@ -44,11 +43,10 @@ export function Screen({
   isScrollable = true,
   highlightedTitle,
   children,
-  className,
 }: ScreenProps): ReactElement {
   const { insets, isShort } = useLayout();
   return (
-    <View className={mergeClasses('flex-1', className)} style={{ paddingTop: insets.top }}>
+    <View className="flex-1" style={{ paddingTop: insets.top }}>
       <View
         className={mergeClasses(
           'flex-row items-center gap-2.5 px-4',

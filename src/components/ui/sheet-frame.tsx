@@ -16,13 +16,15 @@ const SLIDE_OUT = SlideOutDown.duration(MOTION_DURATION_MS);
 const MAX_WIDTHS = { prompt: 480, editor: 600 };
 /** In a short window a wider sheet wraps fewer lines, which keeps its buttons in view. */
 const SHORT_WINDOW_MAX_WIDTH = 700;
-const EDITOR_MAX_HEIGHT = 860;
+const CENTRED_MAX_HEIGHT = 860;
 
 interface SheetFrameProps {
   /** The accessible name of the dialog. */
   label: string;
-  /** A `prompt` is as tall as its content; an `editor` takes the full height. */
+  /** A `prompt` is as tall as its content; an `editor` takes the available height. */
   variant: 'prompt' | 'editor';
+  /** Limits the height further, not counting the home bar. */
+  maxHeight?: number;
   onClose: () => void;
   /** False when `children` scroll clear of the keyboard themselves. */
   avoidsKeyboard?: boolean;
@@ -59,11 +61,12 @@ function SheetPortal(props: SheetFrameProps): ReactElement {
 function SheetPanel({
   label,
   variant,
+  maxHeight = Infinity,
   onClose,
   avoidsKeyboard = true,
   children,
 }: SheetFrameProps): ReactElement {
-  const { isCompact, isShort, insets } = useLayout();
+  const { isCompact, isShort, height, insets } = useLayout();
   const isTopSheet = useIsTopSheet();
   useBackHandler(onClose);
 
@@ -73,13 +76,16 @@ function SheetPanel({
     ? { justifyContent: 'flex-end', paddingTop: insets.top + 8 }
     : {
         justifyContent: 'center',
+        paddingHorizontal: Math.max(insets.left, insets.right) + 8,
         paddingTop: insets.top + margin,
         paddingBottom: insets.bottom + margin,
       };
   const panelStyle: ViewStyle = {
     width: '100%',
     maxWidth: isCompact ? undefined : maxWidth,
-    maxHeight: isCompact ? undefined : EDITOR_MAX_HEIGHT,
+    maxHeight: isCompact
+      ? Math.min(maxHeight + insets.bottom, height)
+      : Math.min(maxHeight, CENTRED_MAX_HEIGHT),
     flexShrink: 1,
     flexGrow: variant === 'editor' ? 1 : 0,
     flexBasis: variant === 'editor' ? 0 : 'auto',
@@ -103,7 +109,9 @@ function SheetPanel({
               aria-label={label}
               onAccessibilityEscape={onClose}
               className={mergeClasses(
-                'shrink grow overflow-hidden bg-background',
+                'shrink overflow-hidden bg-background',
+                // Yoga stretches a parent of automatic height around a child that grows.
+                variant === 'editor' && 'grow',
                 isCompact ? 'rounded-t-sheet' : 'rounded-sheet border border-border',
               )}
               style={{ boxShadow: FLOATING_SHADOW, paddingBottom: isCompact ? insets.bottom : 0 }}

@@ -8,6 +8,9 @@ import { Text, type TextTone } from './text';
 import { useLayout } from './use-layout';
 import { useScrollIntoView } from './use-scroll-into-view';
 
+/** With less height above the keyboard, a pinned footer would hide the focused field. */
+const PINNED_FOOTER_MIN_HEIGHT = 280;
+
 interface SheetProps {
   title: string;
   titleTone?: TextTone;
@@ -33,15 +36,15 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactElement {
-  const { isCompact, isShort } = useLayout();
+  const { isCompact, isShort, height } = useLayout();
   const { scrollViewRef, contentRef, scrollIntoView } = useScrollIntoView();
   const focusedViewRef = useRef<HostInstance>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  // Above the keyboard, a short window has space for the focused field only.
-  const isFooterPinned = footer !== undefined && !(isShort && isKeyboardVisible);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isFooterPinned =
+    footer !== undefined && height - keyboardHeight >= PINNED_FOOTER_MIN_HEIGHT;
   const paddingClasses = isCompact ? 'px-5 pb-5' : isShort ? 'p-4' : 'p-6';
   const swipeDown = Gesture.Fling()
     .direction(Directions.DOWN)
@@ -59,6 +62,7 @@ export function Sheet({
       )}
       <ScrollView
         ref={scrollViewRef}
+        className="grow-0"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent: { layout } }) => {
@@ -66,7 +70,7 @@ export function Sheet({
           // The keyboard shrinks the sheet, and iOS does not then scroll to the focused field.
           scrollIntoView(focusedViewRef.current, layout.height);
         }}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
       >
         <View
           ref={contentRef}

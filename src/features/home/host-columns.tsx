@@ -5,14 +5,16 @@ import { View } from 'react-native';
 import { HostRow } from '@/components/host-row';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { CONTEXT_MENU_PRESS_PROPS } from '@/components/ui/context-menu-press';
 import { Text } from '@/components/ui/text';
-import type { Host } from '@/domain/host';
+import { getHostName, type Host } from '@/domain/host';
 import { getHostSubtitle } from '@/domain/host-subtitle';
 import { formatLastUsed } from '@/domain/quick-access';
 import { openHost } from '@/sessions/workspace/tabs';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { useTheme } from '@/theme/theme-context';
+import { useHostActions } from '../hosts/tree/use-host-actions';
 
 const MINUTE_MS = 60_000;
 const TWO_COLUMN_WIDTH = 880;
@@ -34,9 +36,7 @@ interface HostColumnsProps {
 
 /** A short list of hosts that connect on a tap: one card, or two in a wide window. */
 export function HostColumns({ hosts, contentWidth }: HostColumnsProps): ReactElement {
-  const context = useAppContext();
   const { colors } = useTheme();
-  const allHosts = useAtomValue(hostsAtom);
   const now = useCurrentMinute();
   const splitIndex = contentWidth >= TWO_COLUMN_WIDTH ? Math.ceil(hosts.length / 2) : hosts.length;
   const columns = [hosts.slice(0, splitIndex), hosts.slice(splitIndex)];
@@ -60,17 +60,29 @@ export function HostColumns({ hosts, contentWidth }: HostColumnsProps): ReactEle
           columnHosts.length > 0 && (
             <Card key={columnIndex} className="flex-1">
               {columnHosts.map((host) => (
-                <HostRow
-                  key={host.id}
-                  host={host}
-                  subtitle={getHostSubtitle(host, allHosts)}
-                  trailing={renderTrailing(host)}
-                  onPress={() => openHost(context, host.id)}
-                />
+                <HomeHostRow key={host.id} host={host} trailing={renderTrailing(host)} />
               ))}
             </Card>
           ),
       )}
     </View>
+  );
+}
+
+function HomeHostRow({ host, trailing }: { host: Host; trailing: ReactElement }): ReactElement {
+  const context = useAppContext();
+  const { ContextMenu } = context.services;
+  const hosts = useAtomValue(hostsAtom);
+  const actions = useHostActions(host);
+  return (
+    <ContextMenu title={getHostName(host)} actions={actions}>
+      <HostRow
+        {...CONTEXT_MENU_PRESS_PROPS}
+        host={host}
+        subtitle={getHostSubtitle(host, hosts)}
+        trailing={trailing}
+        onPress={() => openHost(context, host.id)}
+      />
+    </ContextMenu>
   );
 }

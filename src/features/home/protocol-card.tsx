@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { mergeClasses } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
-import type { Protocol } from '@/domain/host';
+import { useLayout } from '@/components/ui/use-layout';
 import { formatCount } from '@/domain/count-text';
+import type { Protocol } from '@/domain/host';
 import { FLOATING_SHADOW } from '@/theme/tokens';
 import { DesktopIllustration } from './desktop-illustration';
 import { TerminalIllustration } from './terminal-illustration';
@@ -30,9 +31,30 @@ export const PROTOCOL_CARDS = {
   },
 } as const;
 
-/** From this width the whole illustration fits. A narrower card crops its right edge. */
+/** From this width the whole illustration fits beside the title. */
 const WIDE_CARD_WIDTH = 470;
 const TITLE_WIDTH = 196;
+
+/** A narrow card has its illustration above the title if `canBeTall`, else beside it and cropped. */
+function getCardGeometry(width: number, canBeTall: boolean) {
+  if (width >= WIDE_CARD_WIDTH) {
+    const illustrationWidth = Math.min(260, width - TITLE_WIDTH - 60);
+    return {
+      height: 232,
+      padding: 24,
+      illustration: { top: 32, right: 26, height: 168, width: illustrationWidth },
+    };
+  }
+  if (canBeTall) {
+    return {
+      height: 244,
+      padding: 24,
+      illustration: { top: 24, right: 24, height: 132, width: 204 },
+    };
+  }
+  const left = Math.max(TITLE_WIDTH, width - 148);
+  return { height: 144, padding: 18, illustration: { top: 20, left, height: 104, width: 168 } };
+}
 
 interface ProtocolCardProps {
   protocol: Protocol;
@@ -50,11 +72,8 @@ export function ProtocolCard({
   onPress,
 }: ProtocolCardProps): ReactElement {
   const { title, hint, hostNoun, icon: Icon, gradient, Illustration } = PROTOCOL_CARDS[protocol];
-  const isWide = width >= WIDE_CARD_WIDTH;
-  const height = isWide ? 232 : 144;
-  const illustration = isWide
-    ? { top: 32, right: 26, height: 168, width: Math.min(260, width - TITLE_WIDTH - 60) }
-    : { top: 20, left: Math.max(TITLE_WIDTH, width - 148), height: 104, width: 168 };
+  const { isCompact, isShort } = useLayout();
+  const { height, padding, illustration } = getCardGeometry(width, !isCompact && !isShort);
   const isNarrow = width < TITLE_WIDTH + 40;
 
   return (
@@ -67,9 +86,8 @@ export function ProtocolCard({
         isReduced
           ? 'min-h-16 flex-row items-center gap-2.5 rounded-card p-3'
           : 'justify-between gap-3 rounded-3xl',
-        !isReduced && (isWide ? 'p-6' : 'p-[18px]'),
       )}
-      style={{ width, minHeight: isReduced ? undefined : height }}
+      style={isReduced ? { width } : { width, minHeight: height, padding }}
     >
       <LinearGradient
         colors={gradient}

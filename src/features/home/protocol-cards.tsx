@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@/components/ui/use-layout';
 import type { Protocol } from '@/domain/host';
 import { requestHost } from '@/sessions/feature-prompts';
 import { openHost } from '@/sessions/workspace/tabs';
@@ -17,8 +18,11 @@ export function ProtocolCards({ contentWidth }: { contentWidth: number }): React
   const context = useAppContext();
   const hosts = [...useAtomValue(hostsAtom).values()];
   const { homeReduced } = useAtomValue(settingsAtom);
+  const { isShort } = useLayout();
+  // Full cards would push "Add your first host" out of a short window.
+  const isReduced = homeReduced || (isShort && hosts.length === 0);
   const halfWidth = (contentWidth - CARD_GAP) / 2;
-  const isRow = homeReduced || halfWidth >= MIN_CARD_WIDTH;
+  const isRow = isReduced || halfWidth >= MIN_CARD_WIDTH;
 
   async function pickAndOpenHost(protocol: Protocol): Promise<void> {
     const host = await requestHost(context, { title: PROTOCOL_CARDS[protocol].title, protocol });
@@ -35,7 +39,7 @@ export function ProtocolCards({ contentWidth }: { contentWidth: number }): React
           protocol={protocol}
           hostCount={hosts.filter((host) => host.protocol === protocol).length}
           width={isRow ? halfWidth : contentWidth}
-          isReduced={homeReduced}
+          isReduced={isReduced}
           onPress={() => void pickAndOpenHost(protocol)}
         />
       ))}

@@ -1,13 +1,11 @@
 import { atom, useAtomValue } from 'jotai';
 import Import from 'lucide-react-native/icons/import';
-import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { router } from 'expo-router';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Section } from '@/components/ui/section';
-import { listQuickAccessHosts } from '@/domain/quick-access';
+import { listNewestHosts, listQuickAccessHosts } from '@/domain/quick-access';
 import { requestHostEditor, requestImport } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
@@ -17,10 +15,10 @@ const quickAccessHostsAtom = atom((get) => listQuickAccessHosts(get(hostsAtom)))
 
 export function QuickAccess({ contentWidth }: { contentWidth: number }): ReactElement {
   const context = useAppContext();
-  const hasHosts = useAtomValue(hostsAtom).size > 0;
+  const allHosts = useAtomValue(hostsAtom);
   const hosts = useAtomValue(quickAccessHostsAtom);
 
-  if (!hasHosts) {
+  if (allHosts.size === 0) {
     return (
       <EmptyState
         title="No hosts yet"
@@ -41,24 +39,19 @@ export function QuickAccess({ contentWidth }: { contentWidth: number }): ReactEl
       </EmptyState>
     );
   }
+  if (hosts.length === 0) {
+    return (
+      <Section
+        title="Your hosts"
+        footer="Hosts that you pin or connect to stay here, as Quick Access."
+      >
+        <HostColumns hosts={listNewestHosts(allHosts)} contentWidth={contentWidth} />
+      </Section>
+    );
+  }
   return (
     <Section title="Quick Access">
-      {hosts.length > 0 ? (
-        <HostColumns hosts={hosts} contentWidth={contentWidth} />
-      ) : (
-        <EmptyState
-          icon={Pin}
-          title="Nothing here yet"
-          message="Hosts that you pin or connect to appear here."
-          className="rounded-card bg-card"
-        >
-          <Button
-            title="Show all hosts"
-            variant="tinted"
-            onPress={() => router.navigate('/hosts')}
-          />
-        </EmptyState>
-      )}
+      <HostColumns hosts={hosts} contentWidth={contentWidth} />
     </Section>
   );
 }

@@ -5,13 +5,12 @@ import Server from 'lucide-react-native/icons/server';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { EditorSheet } from '@/components/ui/editor-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Host } from '@/domain/host';
 import { hostPickerPrompts, requestHostEditor } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
-import { SearchableHostList } from './searchable-host-list';
+import { HostListSheet } from './host-list-sheet';
 
 const EMPTY_STATES = {
   ssh: {
@@ -52,24 +51,20 @@ export function HostPickerLayer(): ReactElement | null {
   }
 
   return (
-    <EditorSheet
+    <HostListSheet
       key={prompt.id}
       title={request.title}
-      isScrollable={false}
       onClose={() => respond(null)}
       action={
         <IconButton label="Add" icon={Plus} variant="card" onPress={() => void handleAdd()} />
       }
-    >
-      <SearchableHostList
-        isListed={isListed}
-        onSelect={respond}
-        emptyState={
-          <EmptyState {...EMPTY_STATES[request.protocol ?? 'any']} className="pt-12">
-            <Button title="Add a host" icon={Plus} onPress={() => void handleAdd()} />
-          </EmptyState>
-        }
-      />
-    </EditorSheet>
+      isListed={isListed}
+      onSelect={respond}
+      emptyState={
+        <EmptyState {...EMPTY_STATES[request.protocol ?? 'any']}>
+          <Button title="Add a host" icon={Plus} onPress={() => void handleAdd()} />
+        </EmptyState>
+      }
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useLayout } from '@/components/ui/use-layout';
-import { requestHostEditor, requestProUpgrade } from '@/sessions/feature-prompts';
+import { requestHostEditor, requestImport, requestProUpgrade } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { isProAtom } from '@/state/entitlement';
@@ -91,6 +92,12 @@ function NoHosts(): ReactElement {
         title="Add a host"
         icon={Plus}
         onPress={() => void requestHostEditor(context, { mode: 'new' })}
+      />
+      <Button
+        title="Import from a file"
+        variant="plain"
+        icon={Import}
+        onPress={() => void requestImport(context)}
       />
     </EmptyState>
   );

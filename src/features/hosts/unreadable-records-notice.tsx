@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
 import { useDialogs } from '@/components/ui/dialogs';
-import { Notice } from '@/components/ui/notice';
+import { Notice, NoticeButton } from '@/components/ui/notice';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import { formatCount } from '@/domain/count-text';
 import { useAppContext } from '@/state/app-context';
 import {
@@ -17,7 +17,6 @@ import {
   discardUnreadableRecords,
   unreadableRecordsAtom,
 } from '@/state/storage/unreadable-records';
-import { useFailureToast } from './use-failure-toast';
 
 const NOUNS_BY_COLLECTION_NAME = new Map([
   [hostCollection.name, 'host'],
@@ -59,14 +58,12 @@ export function UnreadableRecordsNotice(): ReactElement | null {
     <Notice
       tone="warning"
       title="Some saved data couldn’t be read"
-      message={`Fairlead has kept it untouched: ${summary}. Restarting or updating the app may bring it back.`}
+      message={`This affects ${summary}. Nothing was deleted, and restarting or updating the app may fix it.`}
       className="mb-3"
     >
-      <Button
+      <NoticeButton
         title="Delete unreadable data"
         variant="destructive"
-        size="small"
-        className="bg-background"
         onPress={() => void runAction(handleDiscard)}
       />
     </Notice>

@@ -50,7 +50,7 @@ export function IconGrid({
       style={{ width: `${100 / columnCount}%` }}
     >
       {renderIcon(iconRef)}
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text variant="caption" tone="muted" numberOfLines={2} className="text-center">
         {title}
       </Text>
     </Pressable>

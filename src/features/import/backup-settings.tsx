@@ -68,7 +68,6 @@ export function BackupSettings(): ReactElement {
         />
       </Card>
       <Notice
-        tone="warning"
         title="A backup holds no secrets"
         message="Passwords, SSH keys, passphrases, the app lock and your Pro licence aren’t in it. On a new device you add keys and passwords again, and restore Pro from the store."
       />

@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EditorSheet } from '@/components/ui/editor-sheet';
-import { Notice } from '@/components/ui/notice';
+import { Notice, NoticeButton } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import { formatCount } from '@/domain/count-text';
 import { listImportRecords } from '@/domain/import/import-records';
 import { useAppContext } from '@/state/app-context';
@@ -13,7 +14,6 @@ import { importBackup } from '@/state/backup';
 import { FREE_HOST_LIMIT } from '@/state/host-limit';
 import type { ImportFile } from '@/state/read-import';
 import { retryAfterUpgrade } from '../hosts/retry-after-upgrade';
-import { useFailureToast } from '../hosts/use-failure-toast';
 import { countSkippedItems, formatCounts, listPreviewItems } from './preview-items';
 import { PreviewRow } from './preview-row';
 import { PreviewSummary } from './preview-summary';
@@ -107,10 +107,8 @@ export function ImportPreviewSheet({ file, onClose }: ImportPreviewSheetProps): 
               : 'There’s no room for more. Unlock Pro, or delete a host first.'
           }
         >
-          <Button
+          <NoticeButton
             title="Unlock Pro and import all"
-            variant="tinted"
-            size="small"
             disabled={isImporting}
             onPress={() => void importHosts(new Set(plan.newHosts.keys()))}
           />

@@ -47,7 +47,7 @@ export function listPreviewItems(plan: ImportPlan, skipped: SkippedEntry[]): Pre
   const sections: PreviewSection[] = [
     {
       title: 'Keys',
-      note: 'Choose the key that each name stands for. Without one, a host asks for its password.',
+      note: 'Match each key in the file to one on this device. A host without a key asks for its password.',
       rows: listKeyRows(newHosts),
     },
     {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { HostRow } from '@/components/host-row';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { CardSegment } from '@/components/ui/card-segment';
 import { mergeClasses } from '@/components/ui/class-names';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
@@ -13,8 +14,7 @@ import { getHostSubtitle } from '@/domain/host-subtitle';
 import { UNNAMED_KEY_NAME } from '@/domain/import/backup-contents';
 import { toggleHost } from '@/domain/import/host-selection';
 import { useTheme } from '@/theme/theme-context';
-import { CardSegment } from '../hosts/card-segment';
-import { KeyRow } from '../hosts/editor/key-row';
+import { KeyPickerRow } from '../keys/key-picker-row';
 import type { DetailContent, PreviewContent, PreviewItem } from './preview-items';
 import type { ImportPreview } from './use-import-preview';
 
@@ -88,7 +88,7 @@ function RowContent({ item, preview }: PreviewProps<PreviewContent>): ReactEleme
     }
     case 'key':
       return (
-        <KeyRow
+        <KeyPickerRow
           title={item.keyName === UNNAMED_KEY_NAME ? 'No key named' : item.keyName}
           subtitle={formatCount(item.hostCount, 'host')}
           keyId={choices.keyIdsByName.get(item.keyName) ?? null}

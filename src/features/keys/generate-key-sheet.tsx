@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
 import { generateKeyFormSchema, suggestKeyName, type GenerateKeyForm } from '@/domain/key-forms';
 import type { SshKey } from '@/domain/ssh-key';
@@ -36,7 +36,7 @@ export function GenerateKeySheet({
   const context = useAppContext();
   const toast = useToast();
   const keys = useAtomValue(sortedKeysAtom);
-  const { control, formState, handleSubmit, setError } = useForm<GenerateKeyForm>({
+  const { control, formState, handleSubmit, setError, setValue } = useForm<GenerateKeyForm>({
     resolver: zodResolver(generateKeyFormSchema),
     defaultValues: { name: suggestKeyName('My key', keys), type: 'ed25519' },
   });
@@ -65,43 +65,32 @@ export function GenerateKeySheet({
       subtitle="The private key never leaves this device."
       leading={<KeyTile type={type} size={48} />}
       onClose={closeSheet}
+      footer={
+        <ButtonRow>
+          <Button title="Cancel" variant="secondary" disabled={isSubmitting} onPress={closeSheet} />
+          <Button title="Generate" isBusy={isSubmitting} onPress={() => void submitForm()} />
+        </ButtonRow>
+      }
     >
+      {errors.root && <Notice tone="destructive" {...IMPORT_PROBLEM_TEXT.saveFailed} />}
       <Card>
-        <Controller
+        <FormTextField
+          selectTextOnFocus
           control={control}
           name="name"
-          render={({ field }) => (
-            <TextField
-              selectTextOnFocus
-              label="Name"
-              autoCapitalize="sentences"
-              returnKeyType="done"
-              value={field.value}
-              error={errors.name?.message}
-              onChangeText={field.onChange}
-            />
-          )}
+          label="Name"
+          autoCapitalize="sentences"
+          returnKeyType="done"
         />
       </Card>
       <Section footer={TYPE_HINTS[type]}>
-        <Controller
-          control={control}
-          name="type"
-          render={({ field }) => (
-            <SegmentedControl
-              label="Key type"
-              options={TYPE_OPTIONS}
-              value={field.value}
-              onValueChange={field.onChange}
-            />
-          )}
+        <SegmentedControl
+          label="Key type"
+          options={TYPE_OPTIONS}
+          value={type}
+          onValueChange={(value) => setValue('type', value)}
         />
       </Section>
-      {errors.root && <Notice tone="destructive" {...IMPORT_PROBLEM_TEXT.saveFailed} />}
-      <ButtonRow>
-        <Button title="Cancel" variant="secondary" disabled={isSubmitting} onPress={closeSheet} />
-        <Button title="Generate" isBusy={isSubmitting} onPress={() => void submitForm()} />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -5,17 +5,17 @@ import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
 import { importKeyFormSchema, suggestKeyName, type ImportKeyForm } from '@/domain/key-forms';
 import { getFingerprint, getKeyLabel } from '@/domain/public-key';
 import type { SshKey } from '@/domain/ssh-key';
 import { useAppContext } from '@/state/app-context';
 import { importKey, sortedKeysAtom } from '@/state/keys';
-import { IMPORT_PROBLEM_TEXT, type ImportProblem } from './key-problem-text';
+import { ImportKeyFrame } from './import-key-frame';
+import type { ImportProblem } from './key-problem-text';
 import { MonoField } from './mono-field';
 import type { KeyCandidate } from './read-key-source';
 
@@ -27,14 +27,15 @@ const PASSPHRASE_ERRORS = {
 interface ImportKeyDetailsProps {
   candidate: KeyCandidate;
   onBack: () => void;
-  onImported: (key: SshKey) => void;
+  /** Called with null when the user closes the sheet. */
+  onDone: (key: SshKey | null) => void;
 }
 
 /** The second step of an import: the name and, for an encrypted key, the passphrase. */
 export function ImportKeyDetails({
   candidate: { source, text, fileName, publicKey },
   onBack,
-  onImported,
+  onDone,
 }: ImportKeyDetailsProps): ReactElement {
   const context = useAppContext();
   const toast = useToast();
@@ -48,7 +49,7 @@ export function ImportKeyDetails({
       savesPassphrase: false,
     },
   });
-  const { errors, isSubmitting } = formState;
+  const { isSubmitting } = formState;
   const isEncrypted = publicKey === null;
 
   function finishImport(key: SshKey, message: string): void {
@@ -59,7 +60,7 @@ export function ImportKeyDetails({
       });
     }
     toast.showSuccess(message);
-    onImported(key);
+    onDone(key);
   }
 
   const submitForm = handleSubmit(async (form) => {
@@ -85,22 +86,25 @@ export function ImportKeyDetails({
   });
 
   return (
-    <>
+    <ImportKeyFrame
+      subtitle={fileName ?? 'The clipboard is cleared afterwards.'}
+      problem={problem}
+      onClose={() => onDone(null)}
+      footer={
+        <ButtonRow>
+          <Button title="Back" variant="secondary" disabled={isSubmitting} onPress={onBack} />
+          <Button title="Import" isBusy={isSubmitting} onPress={() => void submitForm()} />
+        </ButtonRow>
+      }
+    >
       <Card>
-        <Controller
+        <FormTextField
+          selectTextOnFocus
           control={control}
           name="name"
-          render={({ field }) => (
-            <TextField
-              selectTextOnFocus
-              label="Name"
-              returnKeyType={isEncrypted ? 'next' : 'done'}
-              value={field.value}
-              error={errors.name?.message}
-              onChangeText={field.onChange}
-              onSubmitEditing={isEncrypted ? () => setFocus('passphrase') : undefined}
-            />
-          )}
+          label="Name"
+          returnKeyType={isEncrypted ? 'next' : 'done'}
+          onSubmitEditing={isEncrypted ? () => setFocus('passphrase') : undefined}
         />
         {!isEncrypted && (
           <MonoField
@@ -112,22 +116,14 @@ export function ImportKeyDetails({
       {isEncrypted && (
         <Section footer="Unless you save it, Fairlead asks for the passphrase when you connect.">
           <Card>
-            <Controller
+            <FormTextField
+              isSecret
               control={control}
               name="passphrase"
-              render={({ field }) => (
-                <TextField
-                  isSecret
-                  ref={field.ref}
-                  label="Passphrase"
-                  placeholder="Required"
-                  returnKeyType="done"
-                  value={field.value}
-                  error={errors.passphrase?.message}
-                  onChangeText={field.onChange}
-                  onSubmitEditing={() => void submitForm()}
-                />
-              )}
+              label="Passphrase"
+              placeholder="Required"
+              returnKeyType="done"
+              onSubmitEditing={() => void submitForm()}
             />
             <Controller
               control={control}
@@ -143,11 +139,6 @@ export function ImportKeyDetails({
           </Card>
         </Section>
       )}
-      {problem && <Notice tone="destructive" {...IMPORT_PROBLEM_TEXT[problem]} />}
-      <ButtonRow>
-        <Button title="Back" variant="secondary" disabled={isSubmitting} onPress={onBack} />
-        <Button title="Import" isBusy={isSubmitting} onPress={() => void submitForm()} />
-      </ButtonRow>
-    </>
+    </ImportKeyFrame>
   );
 }

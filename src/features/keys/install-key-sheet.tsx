@@ -1,19 +1,21 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { HostIcon } from '@/components/host-icon';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { useLayout } from '@/components/ui/use-layout';
 import { getHostName, type Host } from '@/domain/host';
 import { getHostSubtitle } from '@/domain/host-subtitle';
 import { describeFailure } from '@/sessions/connection/failure-text';
 import type { InstallationResult } from '@/sessions/keys/install-key';
 import { hostsAtom, keysAtom } from '@/state/collections';
-import { KeyRow } from '../hosts/editor/key-row';
 import { InstallationOutcome } from './installation-outcome';
 import { InstallationSteps } from './installation-steps';
+import { KeyPickerRow } from './key-picker-row';
 import { useKeyInstallation } from './use-key-installation';
 
 interface InstallKeySheetProps {
@@ -39,6 +41,7 @@ export function InstallKeySheet({
   initialKeyId,
   onClose,
 }: InstallKeySheetProps): ReactElement {
+  const { isShort } = useLayout();
   const hosts = useAtomValue(hostsAtom);
   // The record can change between attempts.
   const host = hosts.get(initialHost.id) ?? initialHost;
@@ -58,46 +61,53 @@ export function InstallKeySheet({
     }
   }
 
+  const handleClose = isRunning ? cancelInstallation : onClose;
+  const footer =
+    result?.status === 'installed' ? (
+      <Button title="Done" onPress={onClose} />
+    ) : (
+      <ButtonRow>
+        <Button title={result ? 'Close' : 'Cancel'} variant="secondary" onPress={handleClose} />
+        <Button
+          title={result ? 'Try again' : 'Install'}
+          disabled={!key}
+          isBusy={isRunning}
+          onPress={handleInstall}
+        />
+      </ButtonRow>
+    );
+  const columnClasses = isShort ? 'flex-1 gap-3' : 'gap-4';
+
   return (
     <Sheet
       title={`Install a key on ${hostName}`}
       subtitle={getHostSubtitle(host, hosts).text}
       leading={<HostIcon host={host} size={48} />}
-      onClose={isRunning ? cancelInstallation : onClose}
+      onClose={handleClose}
+      footer={footer}
     >
-      <Card>
-        {installation ? (
-          <Row title="Key" value={key?.name} />
-        ) : (
-          <KeyRow keyId={keyId} onSelect={setKeyId} />
+      <View className={isShort ? 'flex-row items-start gap-3' : 'gap-4'}>
+        <View className={columnClasses}>
+          <Card>
+            {installation ? (
+              <Row title="Key" value={key?.name} />
+            ) : (
+              <KeyPickerRow keyId={keyId} onSelect={setKeyId} />
+            )}
+          </Card>
+          <InstallationSteps installation={installation} />
+        </View>
+        {installation && result && key && (
+          <View className={columnClasses}>
+            <InstallationOutcome
+              result={result}
+              step={installation.step}
+              hostName={hostName}
+              sshKey={key}
+            />
+          </View>
         )}
-      </Card>
-      <InstallationSteps installation={installation} />
-      {installation && result && key && (
-        <InstallationOutcome
-          result={result}
-          step={installation.step}
-          hostName={hostName}
-          sshKey={key}
-        />
-      )}
-      {result?.status === 'installed' ? (
-        <Button title="Done" onPress={onClose} />
-      ) : (
-        <ButtonRow>
-          <Button
-            title={result ? 'Close' : 'Cancel'}
-            variant="secondary"
-            onPress={isRunning ? cancelInstallation : onClose}
-          />
-          <Button
-            title={result ? 'Try again' : 'Install'}
-            disabled={!key}
-            isBusy={isRunning}
-            onPress={handleInstall}
-          />
-        </ButtonRow>
-      )}
+      </View>
     </Sheet>
   );
 }

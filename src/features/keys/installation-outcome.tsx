@@ -1,8 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { Notice, NoticeButton } from '@/components/ui/notice';
 import { getHostName } from '@/domain/host';
 import type { SshKey } from '@/domain/ssh-key';
 import { requestHostEditor } from '@/sessions/feature-prompts';
@@ -35,13 +34,7 @@ export function InstallationOutcome({
     return (
       <>
         <Notice {...text}>
-          <Button
-            title="Copy public key"
-            variant="secondary"
-            size="small"
-            icon={Copy}
-            onPress={() => copyPublicKey(sshKey)}
-          />
+          <NoticeButton title="Copy public key" icon={Copy} onPress={() => copyPublicKey(sshKey)} />
         </Notice>
         {result.serverText !== '' && (
           <Card>
@@ -60,10 +53,8 @@ export function InstallationOutcome({
   return (
     <Notice {...text}>
       {failedHost && (
-        <Button
+        <NoticeButton
           title={`Edit ${getHostName(failedHost)}`}
-          variant="secondary"
-          size="small"
           onPress={() => void requestHostEditor(context, { mode: 'edit', hostId: failedHost.id })}
         />
       )}

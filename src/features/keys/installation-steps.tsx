@@ -41,7 +41,7 @@ export function InstallationSteps({
       role="list"
       aria-label="Steps"
       aria-live="polite"
-      className="gap-3 rounded-card bg-card p-4"
+      className="gap-2.5 rounded-card bg-card px-4 py-3"
     >
       {INSTALLATION_STEPS.map((step, stepIndex) => {
         const state = getStepState(stepIndex, installation);

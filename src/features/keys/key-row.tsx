@@ -46,6 +46,7 @@ export function KeyRow({ sshKey, isSelected, onPress }: KeyRowProps): ReactEleme
     >
       <Row
         hasChevron
+        hasContextMenu
         title={sshKey.name}
         subtitle={`${getKeyLabel(sshKey.publicKey)} · ${usageText}`}
         leading={<KeyTile type={sshKey.type} />}

@@ -4,10 +4,10 @@ import Import from 'lucide-react-native/icons/import';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { useDialogs } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListDetail } from '@/components/ui/list-detail';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useBackHandler } from '@/components/ui/use-back-handler';
@@ -69,7 +69,7 @@ export function KeysScreen(): ReactElement {
     });
   }
 
-  function renderDetail(): ReactElement {
+  function renderDetail(): ReactElement | null {
     const onBack = isCompact ? clearSelection : undefined;
     if (showsTrustedHosts) {
       return <TrustedHostsScreen onBack={onBack} />;
@@ -77,11 +77,7 @@ export function KeysScreen(): ReactElement {
     if (shownKey) {
       return <KeyDetail key={shownKey.id} sshKey={shownKey} onBack={onBack} />;
     }
-    return <NoKeysState className="flex-1" onAddKey={addKey} />;
-  }
-
-  if (isListCovered) {
-    return renderDetail();
+    return isCompact ? null : <NoKeysState className="flex-1" onAddKey={addKey} />;
   }
 
   const list = (
@@ -115,13 +111,5 @@ export function KeysScreen(): ReactElement {
     </Screen>
   );
 
-  if (isCompact) {
-    return list;
-  }
-  return (
-    <View className="flex-1 flex-row">
-      <View className="w-[320px] border-r border-border">{list}</View>
-      <View className="flex-1 px-2">{renderDetail()}</View>
-    </View>
-  );
+  return <ListDetail list={list} detail={renderDetail()} />;
 }

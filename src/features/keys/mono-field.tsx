@@ -17,7 +17,12 @@ export function MonoField({ label, value, maxLineCount, trailing }: MonoFieldPro
         <Text variant="footnote" tone="muted">
           {label}
         </Text>
-        <Text selectable variant="mono" numberOfLines={maxLineCount}>
+        <Text
+          selectable
+          variant="mono"
+          numberOfLines={maxLineCount}
+          className="text-[12px] leading-[18px]"
+        >
           {value}
         </Text>
       </View>

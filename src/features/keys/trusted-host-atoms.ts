@@ -1,5 +1,6 @@
 import { atom } from 'jotai';
 import {
+  hostsAtom,
   knownHostCollection,
   knownHostsAtom,
   rdpCertPinCollection,
@@ -11,7 +12,11 @@ import { createTrustedHostEntries } from './trusted-host-entries';
 export const TRUST_COLLECTION_NAMES = [knownHostCollection.name, rdpCertPinCollection.name];
 
 export const trustedHostEntriesAtom = atom((get) =>
-  createTrustedHostEntries([...get(knownHostsAtom).values()], [...get(rdpCertPinsAtom).values()]),
+  createTrustedHostEntries(
+    [...get(knownHostsAtom).values()],
+    [...get(rdpCertPinsAtom).values()],
+    get(hostsAtom),
+  ),
 );
 
 export const unreadableTrustCountAtom = atom(

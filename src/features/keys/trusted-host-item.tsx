@@ -25,7 +25,12 @@ export function TrustedHostItem({ entry, onRemove }: TrustedHostItemProps): Reac
       <View className="flex-row items-center gap-3">
         <IconTile {...TILES[entry.protocol]} />
         <View className="flex-1">
-          <Text variant="label">{entry.hostPort}</Text>
+          {entry.hostNames !== '' && (
+            <Text variant="label" numberOfLines={2}>
+              {entry.hostNames}
+            </Text>
+          )}
+          <Text variant={entry.hostNames === '' ? 'label' : 'footnote'}>{entry.hostPort}</Text>
           <Text variant="footnote" tone="muted">
             {entry.label} · {dayjs(entry.addedAt).format('D MMM YYYY')}
           </Text>

@@ -54,7 +54,7 @@ export function TrustedHostsScreen({ onBack }: { onBack?: () => void }): ReactEl
       <EmptyState
         icon={SearchX}
         title="No matches"
-        message="Search by address, jump host or fingerprint."
+        message="Search by name, address, jump host or fingerprint."
       />
     );
 

@@ -1,8 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
 import { useDialogs } from '@/components/ui/dialogs';
-import { Notice } from '@/components/ui/notice';
+import { Notice, NoticeButton } from '@/components/ui/notice';
 import { useToast } from '@/components/ui/toast';
 import { formatCount } from '@/domain/count-text';
 import { useAppContext } from '@/state/app-context';
@@ -42,10 +41,9 @@ export function UnreadableTrustNotice(): ReactElement | null {
       message="Fairlead blocks any connection that it can’t check against your trusted hosts."
       className="mb-2.5"
     >
-      <Button
+      <NoticeButton
         title="Remove unreadable records"
         variant="destructive"
-        size="small"
         onPress={() => void askToDiscard()}
       />
     </Notice>

@@ -1,15 +1,14 @@
 import { useDialogs } from '@/components/ui/dialogs';
 import { useToast } from '@/components/ui/toast';
 import { formatCount } from '@/domain/count-text';
-import { getHostName, type Host } from '@/domain/host';
+import type { Host } from '@/domain/host';
+import { formatHostNames } from '@/domain/host-names-text';
 import { keyNameSchema } from '@/domain/key-forms';
 import { formatAuthorizedKey, getFingerprint } from '@/domain/public-key';
 import type { SshKey } from '@/domain/ssh-key';
 import { useAppContext } from '@/state/app-context';
 import { deleteKey, forgetKeyPassphrase, getKeyHosts, renameKey } from '@/state/keys';
 import { runWithLockGrace } from '@/state/lock/inactivity';
-
-const MAX_NAMED_HOST_COUNT = 5;
 
 type KeyAction = (key: SshKey) => void;
 
@@ -92,8 +91,5 @@ function describeDeletion(hosts: readonly Host[]): string {
   if (hosts.length === 0) {
     return consequence;
   }
-  const names = hosts.slice(0, MAX_NAMED_HOST_COUNT).map(getHostName).join(', ');
-  const unnamedCount = hosts.length - MAX_NAMED_HOST_COUNT;
-  const hostList = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
-  return `${formatCount(hosts.length, 'host')} will need another way to sign in: ${hostList}. ${consequence}`;
+  return `${formatCount(hosts.length, 'host')} will need another way to sign in: ${formatHostNames(hosts)}. ${consequence}`;
 }

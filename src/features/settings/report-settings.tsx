@@ -19,8 +19,10 @@ export function ReportSettings(): ReactElement {
   const versionLine = `Fairlead ${version} on ${systemName}`;
 
   async function copyText(text: string): Promise<void> {
-    await clipboard.writeText(text);
-    toast.showSuccess('Copied');
+    await clipboard.writeText(text).then(
+      () => toast.showSuccess('Copied'),
+      () => toast.showError('Couldn’t copy that. Try again.'),
+    );
   }
 
   async function writeReport(recipient: string): Promise<void> {

@@ -1,15 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { ListDetail } from '@/components/ui/list-detail';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useBackHandler } from '@/components/ui/use-back-handler';
-import { HOST_LIST_WIDTH, useLayout } from '@/components/ui/use-layout';
+import { useLayout } from '@/components/ui/use-layout';
 import { SettingsList } from './settings-list';
 import { APPEARANCE_SECTION, type SettingsSection } from './settings-sections';
 
 export function SettingsScreen(): ReactElement {
-  const { isCompact, insets } = useLayout();
+  const { isCompact } = useLayout();
   const [query, setQuery] = useState('');
   const [openSection, setOpenSection] = useState<SettingsSection | null>(null);
   const [highlightedTitle, setHighlightedTitle] = useState<string>();
@@ -44,21 +45,11 @@ export function SettingsScreen(): ReactElement {
         titleVariant="title"
         highlightedTitle={highlightedTitle}
         onBack={isCompact ? closeSection : undefined}
-        className={isCompact ? '' : 'px-3'}
       >
         <section.Content />
       </Screen>
     </View>
   );
 
-  if (isCompact) {
-    return detail ?? list;
-  }
-  return (
-    <View className="flex-1 flex-row">
-      <View style={{ width: HOST_LIST_WIDTH }}>{list}</View>
-      <View className="w-px bg-border" style={{ marginTop: insets.top }} />
-      {detail}
-    </View>
-  );
+  return <ListDetail list={list} detail={detail} />;
 }

@@ -27,7 +27,7 @@ export function ThemeCard({ theme, isChecked, onPress }: ThemeCardProps): ReactE
       aria-checked={isChecked}
       onPress={onPress}
       className={mergeClasses(
-        'grow gap-3 rounded-button active:opacity-70',
+        'grow gap-2 rounded-button active:opacity-70',
         isChecked ? 'border-2 border-primary p-[11px]' : 'border border-border p-3',
       )}
       style={{ backgroundColor: theme.colorScheme === 'dark' ? background : card }}
@@ -38,7 +38,7 @@ export function ThemeCard({ theme, isChecked, onPress }: ThemeCardProps): ReactE
         {renderWord('push ', foreground)}
         {renderWord('-u', destructive)}
       </Text>
-      <View className="flex-row gap-1">
+      <View className="h-4 flex-row items-center gap-1">
         {[primary, success, destructive, foreground].map((backgroundColor) => (
           <View
             key={backgroundColor}
@@ -46,13 +46,15 @@ export function ThemeCard({ theme, isChecked, onPress }: ThemeCardProps): ReactE
             style={{ backgroundColor }}
           />
         ))}
+        {isChecked && (
+          <View className="ml-auto">
+            <CircleCheck size={16} color={primary} />
+          </View>
+        )}
       </View>
-      <View className="flex-row items-center gap-1">
-        <Text variant="footnote" className="flex-1 font-medium" style={{ color: foreground }}>
-          {theme.name}
-        </Text>
-        {isChecked && <CircleCheck size={16} color={primary} />}
-      </View>
+      <Text variant="footnote" className="font-medium" style={{ color: foreground }}>
+        {theme.name}
+      </Text>
     </Pressable>
   );
 }

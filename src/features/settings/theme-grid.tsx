@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { THEMES } from '@/theme/themes';
 import { ThemeCard } from './theme-card';
 
-const MIN_COLUMN_WIDTH = 160;
+const MIN_COLUMN_WIDTH = 150;
 
 interface ThemeGridProps {
   themeId: string;

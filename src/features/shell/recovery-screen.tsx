@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 
@@ -11,8 +12,10 @@ interface RecoveryScreenProps {
 
 export function RecoveryScreen({ title, message, onRetry }: RecoveryScreenProps): ReactElement {
   return (
-    <EmptyState icon={TriangleAlert} title={title} message={message} className="flex-1">
-      <Button title="Try again" onPress={onRetry} />
-    </EmptyState>
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-center">
+      <EmptyState icon={TriangleAlert} title={title} message={message}>
+        <Button title="Try again" onPress={onRetry} />
+      </EmptyState>
+    </ScrollView>
   );
 }

@@ -3,16 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { useDialogs } from '@/components/ui/dialogs';
 import { EditorSheet } from '@/components/ui/editor-sheet';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { Section } from '@/components/ui/section';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import { snippetFormSchema, type Snippet, type SnippetForm } from '@/domain/snippet';
 import { useAppContext } from '@/state/app-context';
 import { createId } from '@/state/ids';
 import { deleteSnippet, saveSnippet } from '@/state/snippets';
-import { confirmDiscard } from '@/components/ui/confirm-discard';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { useFailureToast } from '@/components/ui/use-failure-toast';
 
 interface SnippetEditorProps {
   /** Null creates a snippet. */

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+export const LONG_PRESS_MS = 900;
+
 interface HostFields {
   label: string;
   address: string;

@@ -1,24 +1,24 @@
 import { useRef, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldErrors } from 'react-hook-form';
+import { confirmDiscard } from '@/components/ui/confirm-discard';
 import { useDialogs } from '@/components/ui/dialogs';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { useToast } from '@/components/ui/toast';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import type { Host } from '@/domain/host';
-import type { HostDraft } from '@/domain/host-form';
+import type { HostDraft, HostFormValues } from '@/domain/host-form';
 import type { HostEditorRequest } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { saveHost } from '@/state/hosts';
-import { confirmDiscard } from '../confirm-discard';
 import { retryAfterUpgrade } from '../retry-after-upgrade';
-import { useFailureToast } from '../use-failure-toast';
 import { ConnectionSection } from './connection-section';
-import { distributeAddress, useHostForm } from './use-host-form';
 import { LabelCard } from './label-card';
 import { OrganiseSection } from './organise-section';
 import { RdpDisplaySection } from './rdp-display-section';
 import { RouteSection } from './route-section';
 import { SignInSection } from './sign-in-section';
 import { StartupSection } from './startup-section';
+import { distributeAddress, useHostForm } from './use-host-form';
 
 interface HostEditorProps {
   request: HostEditorRequest;
@@ -47,15 +47,21 @@ export function HostEditor({ request, onAnswer }: HostEditorProps): ReactElement
     }
   }
 
+  function reportErrors({ keyId, ...textFieldErrors }: FieldErrors<HostFormValues>): void {
+    context.services.haptics.playEffect('error');
+    // An invalid text field takes the focus. The Key row cannot, and can be scrolled out of view.
+    if (keyId && Object.keys(textFieldErrors).length === 0) {
+      toast.showError(`Not saved. ${keyId.message}`);
+    }
+  }
+
   async function handleSave(): Promise<void> {
     if (isSavingRef.current) {
       return;
     }
     isSavingRef.current = true;
     distributeAddress(form);
-    await runAction(
-      form.handleSubmit(saveDraft, () => context.services.haptics.playEffect('error')),
-    );
+    await runAction(form.handleSubmit(saveDraft, reportErrors));
     isSavingRef.current = false;
   }
 

@@ -1,10 +1,9 @@
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
-import { EditorSheet } from '@/components/ui/editor-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
-import { SearchableHostList } from '../searchable-host-list';
+import { HostListSheet } from '../host-list-sheet';
 
 interface JumpHostSheetProps {
   /** The host being edited, which is not listed. */
@@ -21,29 +20,29 @@ export function JumpHostSheet({
   onClose,
 }: JumpHostSheetProps): ReactElement {
   return (
-    <EditorSheet title="Jump Host" isScrollable={false} onClose={onClose}>
-      <SearchableHostList
-        isListed={(host) => host.protocol === 'ssh' && host.id !== hostId}
-        currentId={currentId}
-        onSelect={(host) => onSelect(host.id)}
-        header={
-          <Card className="mb-3.5">
-            <Row
-              title="None"
-              subtitle="Connect directly"
-              isChecked={currentId === null}
-              onPress={() => onSelect(null)}
-            />
-          </Card>
-        }
-        emptyState={
-          <EmptyState
-            icon={Waypoints}
-            title="No other SSH hosts"
-            message="Save your bastion or gateway as an SSH host first, then choose it here."
+    <HostListSheet
+      title="Jump Host"
+      onClose={onClose}
+      isListed={(host) => host.protocol === 'ssh' && host.id !== hostId}
+      currentId={currentId}
+      onSelect={(host) => onSelect(host.id)}
+      header={
+        <Card className="mb-3.5">
+          <Row
+            title="None"
+            subtitle="Connect directly"
+            isChecked={currentId === null}
+            onPress={() => onSelect(null)}
           />
-        }
-      />
-    </EditorSheet>
+        </Card>
+      }
+      emptyState={
+        <EmptyState
+          icon={Waypoints}
+          title="No other SSH hosts"
+          message="Save your bastion or gateway as an SSH host first, then choose it here."
+        />
+      }
+    />
   );
 }

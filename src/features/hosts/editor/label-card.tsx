@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { HostIcon } from '@/components/host-icon';
+import { mergeClasses } from '@/components/ui/class-names';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { ChangeIconButton } from '../../icons/change-icon-button';
-import { FormTextField } from '../form-text-field';
 import type { HostSectionProps } from './use-host-form';
 
 export function LabelCard({
   form: { control, setFocus, setValue },
 }: HostSectionProps): ReactElement {
-  const [address, protocol, iconRef] = useWatch({
+  const [label, address, protocol, iconRef] = useWatch({
     control,
-    name: ['address', 'protocol', 'iconRef'],
+    name: ['label', 'address', 'protocol', 'iconRef'],
   });
   return (
     <View className="flex-row items-center rounded-card bg-card py-1 pl-4">
@@ -26,7 +27,7 @@ export function LabelCard({
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('address')}
-          className="py-2 font-semibold text-[17px]"
+          className={mergeClasses('py-2 text-[17px]', label !== '' && 'font-semibold')}
         />
       </View>
       <ChangeIconButton

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Card } from '@/components/ui/card';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { hasPasswordField } from '@/domain/host-form';
-import { FormTextField } from '../form-text-field';
+import { KeyPickerRow } from '../../keys/key-picker-row';
 import { FieldError } from './field-error';
 import { setFields, type HostSectionProps } from './use-host-form';
-import { KeyRow } from './key-row';
 
 const AUTH_OPTIONS = [
   { value: 'key', title: 'Key' },
@@ -57,7 +57,7 @@ export function SignInSection({ form }: HostSectionProps): ReactElement {
             returnKeyType="done"
           />
         ) : (
-          <KeyRow keyId={keyId} onSelect={(value) => setFields(form, { keyId: value })} />
+          <KeyPickerRow keyId={keyId} onSelect={(value) => setFields(form, { keyId: value })} />
         )}
         {keepsSavedPassword && (
           <Row

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/ui/card';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TMUX_STARTUP_COMMAND } from '@/domain/startup-command';
-import { FormTextField } from '../form-text-field';
 import { setFields, type HostSectionProps } from './use-host-form';
 
 export function StartupSection({ form }: HostSectionProps): ReactElement {

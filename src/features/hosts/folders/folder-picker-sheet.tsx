@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FolderIcon } from '@/components/host-icon';
 import { Button } from '@/components/ui/button';
+import { CardSegment } from '@/components/ui/card-segment';
 import { useDialogs, type Dialogs } from '@/components/ui/dialogs';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { Row } from '@/components/ui/row';
@@ -13,11 +14,11 @@ import { isWithinFolder } from '@/domain/folder-hierarchy';
 import { foldersAtom } from '@/state/collections';
 import { folderRowsAtom } from '@/state/host-lists';
 import { useTheme } from '@/theme/theme-context';
-import { CardSegment } from '../card-segment';
 import { getIndentation } from '../indentation';
 import { requestFolderEditor } from './folder-editor-sheet';
 
 export const ROOT_NAME = 'Root';
+const ROW_HEIGHT = 48;
 
 interface FolderRequest {
   title: string;
@@ -72,6 +73,7 @@ function FolderPickerSheet({
     <EditorSheet
       title={title}
       isScrollable={false}
+      contentHeight={(options.length + 1) * ROW_HEIGHT}
       onClose={() => onAnswer(null)}
       footer={
         <Button

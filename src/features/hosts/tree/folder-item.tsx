@@ -3,15 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { Pressable } from 'react-native';
 import { FolderIcon } from '@/components/host-icon';
+import { CONTEXT_MENU_PRESS_PROPS } from '@/components/ui/context-menu-press';
 import { Text } from '@/components/ui/text';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import { formatCount } from '@/domain/count-text';
 import type { FolderTreeRow } from '@/domain/host-tree';
 import { useAppContext } from '@/state/app-context';
 import { toggleFolder } from '@/state/folders';
 import { useTheme } from '@/theme/theme-context';
 import { getIndentation } from '../indentation';
-import { useFailureToast } from '../use-failure-toast';
-import { MENU_PRESS_PROPS, TreeItem, useRowPaddingRight } from './tree-item';
+import { TreeItem, useRowPaddingRight } from './tree-item';
 import { useFolderActions } from './use-folder-actions';
 
 export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }: FolderTreeRow) {
@@ -25,7 +26,7 @@ export const FolderItem = memo(function FolderItem({ folder, depth, hostCount }:
   return (
     <TreeItem name={folder.name} actions={actions}>
       <Pressable
-        {...MENU_PRESS_PROPS}
+        {...CONTEXT_MENU_PRESS_PROPS}
         role="button"
         aria-expanded={!folder.collapsed}
         aria-label={`${folder.name}, ${formatCount(hostCount, 'host')}`}

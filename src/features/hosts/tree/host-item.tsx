@@ -1,6 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 import { memo } from 'react';
 import { HostRow } from '@/components/host-row';
+import { CONTEXT_MENU_PRESS_PROPS } from '@/components/ui/context-menu-press';
 import { StatusDot } from '@/components/ui/status-dot';
 import { getHostName, type Host } from '@/domain/host';
 import { getHostSubtitle } from '@/domain/host-subtitle';
@@ -10,7 +11,7 @@ import { activeHostIdAtom } from '@/sessions/workspace/workspace-state';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { getIndentation } from '../indentation';
-import { MENU_PRESS_PROPS, TreeItem, useRowPaddingRight } from './tree-item';
+import { TreeItem, useRowPaddingRight } from './tree-item';
 import { useHostActions } from './use-host-actions';
 
 const connectedHostIdsAtom = atom((get) => {
@@ -35,7 +36,7 @@ export const HostItem = memo(function HostItem({ host, depth, folderPath }: Host
   return (
     <TreeItem name={getHostName(host)} actions={actions} isSelected={isSelected}>
       <HostRow
-        {...MENU_PRESS_PROPS}
+        {...CONTEXT_MENU_PRESS_PROPS}
         host={host}
         subtitle={getHostSubtitle(host, hosts)}
         folderPath={folderPath}

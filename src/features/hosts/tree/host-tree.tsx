@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { CardSegment } from '@/components/ui/card-segment';
 import { useLayout } from '@/components/ui/use-layout';
 import { searchHosts, type SearchEntry } from '@/domain/host-search';
 import type { TreeRow } from '@/domain/host-tree';
 import { searchIndexAtom, visibleRowsAtom } from '@/state/host-lists';
-import { CardSegment } from '../card-segment';
 import { FolderItem } from './folder-item';
 import { HostItem } from './host-item';
 

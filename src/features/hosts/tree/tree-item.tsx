@@ -1,21 +1,12 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 import { mergeClasses } from '@/components/ui/class-names';
 import { useDialogs } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon-button';
 import { useLayout } from '@/components/ui/use-layout';
 import { useServices } from '@/state/app-context';
 import type { MenuAction } from './menu-action';
-
-/**
- * Without an `onLongPress`, a Pressable calls `onPress` when the press that opened the menu ends.
- * The delay is shorter than that of either system's menu.
- */
-export const MENU_PRESS_PROPS = {
-  delayLongPress: 380,
-  onLongPress: () => undefined,
-} satisfies PressableProps;
 
 /** In a compact window the red handle's 44 pt touch target reaches this far into the rows. */
 const HANDLE_OVERLAP = 22;
@@ -45,7 +36,7 @@ export function TreeItem({ name, actions, isSelected, children }: TreeItemProps)
   return (
     <View
       role="group"
-      className={mergeClasses('overflow-hidden rounded-button', isSelected && 'bg-primary/15')}
+      className={mergeClasses('overflow-hidden rounded-button', isSelected && 'bg-primary/10')}
     >
       <ContextMenu title={name} actions={actions}>
         {children}

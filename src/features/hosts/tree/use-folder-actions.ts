@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useDialogs } from '@/components/ui/dialogs';
 import { useToast } from '@/components/ui/toast';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import type { Folder } from '@/domain/folder';
 import { listFolderContents } from '@/domain/folder-hierarchy';
 import { useAppContext } from '@/state/app-context';
@@ -11,7 +12,6 @@ import { deleteFolder, moveFolder, type FolderDeletion } from '@/state/folders';
 import { describeDependents, describeFolderContents } from '../deletion-text';
 import { CYCLE_MESSAGE, requestFolderEditor } from '../folders/folder-editor-sheet';
 import { requestFolder, ROOT_NAME } from '../folders/folder-picker-sheet';
-import { useFailureToast } from '../use-failure-toast';
 import type { MenuAction } from './menu-action';
 import { useAddActions } from './use-add-actions';
 

@@ -10,6 +10,7 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useDialogs } from '@/components/ui/dialogs';
 import { useToast } from '@/components/ui/toast';
+import { useFailureToast } from '@/components/ui/use-failure-toast';
 import { getHostName, type Host } from '@/domain/host';
 import { requestHostEditor, requestKeyInstallation } from '@/sessions/feature-prompts';
 import { openHost } from '@/sessions/workspace/tabs';
@@ -19,7 +20,6 @@ import { deleteHost, duplicateHost, moveHost, setHostPinned } from '@/state/host
 import { describeDependents } from '../deletion-text';
 import { requestFolder } from '../folders/folder-picker-sheet';
 import { retryAfterUpgrade } from '../retry-after-upgrade';
-import { useFailureToast } from '../use-failure-toast';
 import type { MenuAction } from './menu-action';
 
 const CONNECT_ACTIONS = {

@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { TextField } from '@/components/ui/text-field';
+import { TextField } from './text-field';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   ComponentProps<typeof TextField>,

@@ -3,6 +3,8 @@ import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { HostRow } from '@/components/host-row';
+import { CardSegment } from '@/components/ui/card-segment';
+import { EditorSheet } from '@/components/ui/editor-sheet';
 import { SearchField } from '@/components/ui/search-field';
 import type { Host } from '@/domain/host';
 import { searchHosts } from '@/domain/host-search';
@@ -10,10 +12,17 @@ import { getHostSubtitle } from '@/domain/host-subtitle';
 import { hostsAtom } from '@/state/collections';
 import { searchIndexAtom } from '@/state/host-lists';
 import { useTheme } from '@/theme/theme-context';
-import { CardSegment } from './card-segment';
 import { NoResults } from './no-results';
 
-interface SearchableHostListProps {
+const ROW_HEIGHT = 70;
+/** The search field, the list's padding and one `header` row. */
+const FIXED_HEIGHT = 160;
+
+interface HostListSheetProps {
+  title: string;
+  /** Takes the end of the sheet's header. */
+  action?: ReactElement;
+  onClose: () => void;
   isListed: (host: Host) => boolean;
   onSelect: (host: Host) => void;
   /** This host has a tick. */
@@ -23,13 +32,17 @@ interface SearchableHostListProps {
   emptyState: ReactElement;
 }
 
-export function SearchableHostList({
+/** A sheet that lists hosts under a search field. */
+export function HostListSheet({
+  title,
+  action,
+  onClose,
   isListed,
   onSelect,
   currentId,
   header,
   emptyState,
-}: SearchableHostListProps): ReactElement {
+}: HostListSheetProps): ReactElement {
   const { colors } = useTheme();
   const hosts = useAtomValue(hostsAtom);
   const entries = useAtomValue(searchIndexAtom).filter((entry) => isListed(entry.host));
@@ -37,7 +50,13 @@ export function SearchableHostList({
   const results = searchHosts(entries, query);
 
   return (
-    <>
+    <EditorSheet
+      title={title}
+      action={action}
+      isScrollable={false}
+      contentHeight={FIXED_HEIGHT + entries.length * ROW_HEIGHT}
+      onClose={onClose}
+    >
       {entries.length > 0 && (
         <SearchField value={query} onChangeText={setQuery} className="mx-4 mb-3.5" />
       )}
@@ -69,6 +88,6 @@ export function SearchableHostList({
           </CardSegment>
         )}
       />
-    </>
+    </EditorSheet>
   );
 }

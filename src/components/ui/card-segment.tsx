@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { mergeClasses } from '@/components/ui/class-names';
+import { mergeClasses } from './class-names';
 
 interface CardSegmentProps {
   index: number;

@@ -1,4 +1,4 @@
-import { useToast } from '@/components/ui/toast';
+import { useToast } from './toast';
 
 /** Returns a function that runs `action` and shows a toast if it rejects. */
 export function useFailureToast(): (action: () => Promise<unknown>) => Promise<void> {

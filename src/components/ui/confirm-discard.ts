@@ -1,4 +1,4 @@
-import type { Dialogs } from '@/components/ui/dialogs';
+import type { Dialogs } from './dialogs';
 
 export function confirmDiscard(dialogs: Dialogs): Promise<boolean> {
   return dialogs.confirm({

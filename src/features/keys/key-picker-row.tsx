@@ -1,10 +1,8 @@
 import { useAtomValue } from 'jotai';
-import FileKey from 'lucide-react-native/icons/file-key';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Row } from '@/components/ui/row';
 import { sortByName } from '@/domain/names';
@@ -13,16 +11,22 @@ import { requestNewKey } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { keysAtom } from '@/state/collections';
 import { useTheme } from '@/theme/theme-context';
-import { TILE_COLORS } from '@/theme/tokens';
+import { KeyTile } from './key-tile';
 
-interface KeyRowProps {
+interface KeyPickerRowProps {
   title?: string;
   subtitle?: string;
   keyId: string | null;
   onSelect: (keyId: string | null) => void;
 }
 
-export function KeyRow({ title = 'Key', subtitle, keyId, onSelect }: KeyRowProps): ReactElement {
+/** A row that shows the chosen key, and opens a sheet to choose, generate or import one. */
+export function KeyPickerRow({
+  title = 'Key',
+  subtitle,
+  keyId,
+  onSelect,
+}: KeyPickerRowProps): ReactElement {
   const context = useAppContext();
   const { colors } = useTheme();
   const keys = useAtomValue(keysAtom);
@@ -54,7 +58,7 @@ export function KeyRow({ title = 'Key', subtitle, keyId, onSelect }: KeyRowProps
             value: key.id,
             title: key.name,
             subtitle: getKeyLabel(key.publicKey),
-            leading: <IconTile icon={KeyRound} color={TILE_COLORS.amber} />,
+            leading: <KeyTile type={key.type} />,
           }))}
           onSelect={onSelect}
           onClose={() => setIsOpen(false)}
@@ -69,7 +73,7 @@ export function KeyRow({ title = 'Key', subtitle, keyId, onSelect }: KeyRowProps
             <Row
               title="Import a key"
               tone="primary"
-              leading={<FileKey size={20} color={colors.primary} />}
+              leading={<Import size={20} color={colors.primary} />}
               onPress={() => void handleNewKey('import')}
             />
           </Card>

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import type { Sharing } from '@/services/sharing';
+import { deviceModule } from '../../modules/device/src/device-module';
 import { convertPathToUri } from './file-uri';
 
 function getSharedTextDirectory(): Directory {
@@ -17,7 +18,7 @@ async function deleteSharedTextFiles(): Promise<void> {
 
 export const deviceSharing: Sharing = {
   async shareText(text) {
-    await Share.share({ message: text });
+    await (deviceModule.shareText?.(text) ?? Share.share({ message: text }));
   },
   shareFile: (path) => shareAsync(convertPathToUri(path)),
   async shareTextFile(fileName, text) {

@@ -3,6 +3,11 @@ import { version } from './package.json';
 
 // docs/store-release.md describes the release settings.
 const appId = process.env.FAIRLEAD_APP_ID ?? 'com.example.fairlead';
+const buildNumber = process.env.FAIRLEAD_BUILD_NUMBER ?? '1';
+
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) {
+  throw new Error(`FAIRLEAD_BUILD_NUMBER must be 1 to 999999999, received "${buildNumber}"`);
+}
 
 const config: ExpoConfig = {
   name: 'Fairlead',
@@ -16,6 +21,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     infoPlist: {
       LSSupportsOpeningDocumentsInPlace: true,
@@ -41,6 +47,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -65,8 +72,15 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#1a1e26' },
       },
     ],
-    // The engine's native libraries are built for API level 28.
-    ['expo-build-properties', { android: { minSdkVersion: 28 } }],
+    [
+      'expo-build-properties',
+      {
+        // The engine's native libraries are built for API level 28.
+        android: { minSdkVersion: 28 },
+        // An app that is built with the iOS 27 SDK aborts at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks Fairlead.' }],
     './plugins/with-keyboard-attachment',

@@ -36,7 +36,13 @@ beforeAll(async () => {
   }
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      FAIRLEAD_BUILD_NUMBER: '42',
+    },
     stdio: 'pipe',
   });
   infoPlist = plist.parse(readProjectFile('ios/Fairlead/Info.plist'));
@@ -64,6 +70,16 @@ describe('the iOS project', () => {
     'lists four orientations in %s',
     (key) => expect(infoPlist[key]).toHaveLength(4),
   );
+
+  it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+    });
+  });
+
+  it('takes its build number from FAIRLEAD_BUILD_NUMBER', () => {
+    expect(infoPlist.CFBundleVersion).toBe('42');
+  });
 
   it('allows split view', () => {
     expect(infoPlist.UIRequiresFullScreen).toBe(false);
@@ -115,6 +131,23 @@ describe('the Android project', () => {
 
   it('turns backup off', () => {
     expect(getMainApplicationOrThrow(appManifest).$['android:allowBackup']).toBe('false');
+  });
+
+  it('excludes its data from a transfer to a new device', async () => {
+    const ruleNames = (await readAllManifests()).flatMap(
+      ({ manifest }) => manifest?.application?.[0].$?.['android:dataExtractionRules'] ?? [],
+    );
+    expect(ruleNames).toEqual(['@xml/fairlead_data_extraction_rules']);
+
+    const { 'data-extraction-rules': rules } = await XML.readXMLAsync({
+      path: 'modules/device/android/src/main/res/xml/fairlead_data_extraction_rules.xml',
+    });
+    const excludedDomains = rules['device-transfer'][0].exclude.map((rule) => rule.$.domain);
+    expect(excludedDomains).toEqual(['root', 'file', 'database', 'sharedpref']);
+  });
+
+  it('takes its version code from FAIRLEAD_BUILD_NUMBER', () => {
+    expect(readProjectFile('android/app/build.gradle')).toMatch(/versionCode 42$/m);
   });
 
   it('follows the device’s orientation', () => {

@@ -16,6 +16,10 @@ const NATIVE_LIBRARIES = [
   { name: 'libssh2', licence: 'BSD-3-Clause', path: 'assets/licences/libssh2.txt' },
   { name: 'FreeRDP', licence: 'Apache-2.0', path: 'assets/licences/apache-2.0.txt' },
   { name: 'OpenSSL', licence: 'Apache-2.0', path: 'assets/licences/apache-2.0.txt' },
+  // The dependencies of vcpkg's FreeRDP port.
+  { name: 'cJSON', licence: 'MIT', path: 'assets/licences/cjson.txt' },
+  { name: 'cpu_features', licence: 'Apache-2.0', path: 'assets/licences/apache-2.0.txt' },
+  { name: 'zlib', licence: 'Zlib', path: 'assets/licences/zlib.txt' },
 ];
 
 interface Manifest {

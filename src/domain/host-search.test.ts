@@ -1,5 +1,6 @@
-import { createTestFolder, createTestHost, indexById } from '../../test/support/test-records';
+import { createTestFolder, createTestHost } from '../../test/support/test-records';
 import { buildSearchIndex, searchHosts } from './host-search';
+import { indexById } from './record-maps';
 
 const index = buildSearchIndex(
   [

@@ -1,6 +1,7 @@
-import { createTestHost, indexById } from '../../test/support/test-records';
+import { createTestHost } from '../../test/support/test-records';
 import type { Host } from './host';
 import { getHostSubtitle } from './host-subtitle';
+import { indexById } from './record-maps';
 
 const hosts = indexById([createTestHost({ id: 'bastion' })]);
 

@@ -1,7 +1,8 @@
-import { createTestFolder, createTestHost, indexById } from '../../test/support/test-records';
+import { createTestFolder, createTestHost } from '../../test/support/test-records';
 import type { Folder } from './folder';
 import { getHostName, type Host } from './host';
 import { listTreeRows, listVisibleRows, sortHosts } from './host-tree';
+import { indexById } from './record-maps';
 
 /** Indents each visible row by its depth, and appends the host count to a folder. */
 function formatTree(hosts: Host[], folders: Folder[] = []): string[] {

@@ -2,6 +2,7 @@ import type { Folder } from './folder';
 import { isWithinFolder } from './folder-hierarchy';
 import { getHostName, type Host } from './host';
 import { sortByName } from './names';
+import { groupByKey } from './record-maps';
 
 export interface FolderTreeRow {
   type: 'folder';
@@ -71,15 +72,4 @@ export function listVisibleRows(rows: readonly TreeRow[]): TreeRow[] {
     }
   }
   return visibleRows;
-}
-
-function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }

@@ -1,5 +1,6 @@
-import { createTestHost, indexById } from '../../test/support/test-records';
+import { createTestHost } from '../../test/support/test-records';
 import { findRouteError, resolveJumpChain } from './jump-chain';
+import { indexById } from './record-maps';
 
 const first = createTestHost({ id: 'first' });
 const second = createTestHost({ id: 'second', jumpHostId: 'first' });

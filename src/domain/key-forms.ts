@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getUnusedName } from './names';
 
 const MAX_KEY_NAME_LENGTH = 80;
 
@@ -25,10 +26,8 @@ export type ImportKeyForm = z.infer<typeof importKeyFormSchema>;
 
 /** Returns `baseName`, with the lowest numeric suffix that no key in `keys` has. */
 export function suggestKeyName(baseName: string, keys: readonly { name: string }[]): string {
-  const usedNames = new Set(keys.map((key) => key.name));
-  let name = baseName;
-  for (let suffix = 2; usedNames.has(name); suffix += 1) {
-    name = `${baseName} ${suffix}`;
-  }
-  return name;
+  return getUnusedName(
+    baseName,
+    keys.map((key) => key.name),
+  );
 }

@@ -1,5 +1,5 @@
-/** Digit runs are padded to this length, which exceeds any number in a name or an address. */
-const PADDED_DIGIT_COUNT = 12;
+/** Digit runs are padded to this length, which holds a 64-bit number or a timestamp in a name. */
+const PADDED_DIGIT_COUNT = 20;
 
 /** Removes case and accents. */
 export function normalizeForSearch(text: string): string {
@@ -23,12 +23,16 @@ export function sortByName<Item>(items: Iterable<Item>, getName: (item: Item) =>
   return entries.map((entry) => entry.item);
 }
 
+/** Returns the first of `baseName`, `baseName 2`, … that is not in `usedNames`. */
+export function getUnusedName(baseName: string, usedNames: readonly string[]): string {
+  let name = baseName;
+  for (let suffix = 2; usedNames.includes(name); suffix += 1) {
+    name = `${baseName} ${suffix}`;
+  }
+  return name;
+}
+
 /** Returns the first of `name copy`, `name copy 2`, … that is not in `usedNames`. */
 export function getCopyName(name: string, usedNames: readonly string[]): string {
-  const baseName = `${name.replace(/ copy(?: \d+)?$/, '')} copy`;
-  let copyName = baseName;
-  for (let suffix = 2; usedNames.includes(copyName); suffix += 1) {
-    copyName = `${baseName} ${suffix}`;
-  }
-  return copyName;
+  return getUnusedName(`${name.replace(/ copy(?: \d+)?$/, '')} copy`, usedNames);
 }

@@ -40,16 +40,16 @@ export function extractPrivateKey(text: string): KeyExtraction {
   if (utf8ToBytes(text).length > MAX_KEY_BYTE_COUNT) {
     return { status: 'tooLarge' };
   }
-  const normalisedText = normaliseText(text);
-  const [beginMarker, secondBeginMarker] = normalisedText.matchAll(BEGIN_MARKER_PATTERN);
+  const normalizedText = normalizeText(text);
+  const [beginMarker, secondBeginMarker] = normalizedText.matchAll(BEGIN_MARKER_PATTERN);
   if (!beginMarker) {
-    return { status: classifyOtherText(normalisedText) };
+    return { status: classifyOtherText(normalizedText) };
   }
   if (secondBeginMarker) {
     return { status: 'multipleKeys' };
   }
   const [markerText, label = ''] = beginMarker;
-  const remainingText = normalisedText.slice(beginMarker.index + markerText.length);
+  const remainingText = normalizedText.slice(beginMarker.index + markerText.length);
   const endIndex = remainingText.indexOf(`-END ${label}`);
   return endIndex === -1
     ? { status: 'truncated' }
@@ -57,7 +57,7 @@ export function extractPrivateKey(text: string): KeyExtraction {
 }
 
 /** Reverts what editors, mail clients and JSON or .env files do to a key. */
-function normaliseText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .replace(/[\u200b-\u200d\u2060\ufeff]/g, '') // Zero-width characters and the BOM.
     .replace(/[\u2010-\u2015]/g, '-') // Smart dashes.

@@ -1,3 +1,5 @@
+import { clampValue } from './geometry';
+
 export const MAX_PANE_COUNT = 4;
 
 /** A divider stops here, so that neither side becomes too small to tap. */
@@ -99,7 +101,7 @@ export function setSplitRatio(layout: SplitLayout, path: SplitPath, ratio: numbe
   const [branch, ...remainingPath] = path;
   return branch
     ? { ...layout, [branch]: setSplitRatio(layout[branch], remainingPath, ratio) }
-    : { ...layout, ratio: Math.min(Math.max(ratio, MIN_SPLIT_RATIO), 1 - MIN_SPLIT_RATIO) };
+    : { ...layout, ratio: clampValue(ratio, MIN_SPLIT_RATIO, 1 - MIN_SPLIT_RATIO) };
 }
 
 /** Tiles `bounds` with the panes of `layout`, leaving `gap` between neighbours. */

@@ -107,11 +107,11 @@ export class TouchRecognizer {
     let isPinch = this.phase.name === 'pinching';
     if (this.phase.name === 'pairPressed') {
       const spanChange = Math.abs(pair.span - previous.span);
-      const travel = getDistance(pair.center, previous.center);
-      if (Math.max(spanChange, travel) < TWO_FINGER_SLOP) {
+      const centerDistance = getDistance(pair.center, previous.center);
+      if (Math.max(spanChange, centerDistance) < TWO_FINGER_SLOP) {
         return;
       }
-      isPinch = spanChange > travel;
+      isPinch = spanChange > centerDistance;
       if (!isPinch) {
         this.onGesture({ type: 'scrollStart', point: previous.center });
       }

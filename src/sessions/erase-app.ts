@@ -1,5 +1,5 @@
 import type { AppContext } from '@/state/app-context';
-import { eraseAllData } from '@/state/load-state';
+import { eraseAllData } from '@/state/erase-data';
 import { cancelFeaturePrompts } from './feature-prompts';
 import { deleteContents } from './sftp/delete-entry';
 import { closeTab } from './workspace/tabs';

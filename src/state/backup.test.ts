@@ -13,9 +13,10 @@ import { storeTestTrustRecords } from '../../test/support/test-trust-records';
 import type { AppContext } from './app-context';
 import { exportBackup, storedRecordsAtom } from './backup';
 import { foldersAtom, hostsAtom, knownHostsAtom, rdpCertPinsAtom } from './collections';
+import { eraseAllData } from './erase-data';
 import { saveHostPassword } from './hosts';
 import { generateKey } from './keys';
-import { eraseAllData, loadState } from './load-state';
+import { loadState } from './load-state';
 import { settingsAtom } from './settings';
 
 const BACKUP_TEXT = JSON.stringify(fixture);

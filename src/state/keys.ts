@@ -3,6 +3,7 @@ import type { Host } from '@/domain/host';
 import { keyNameSchema } from '@/domain/key-forms';
 import { sortByName } from '@/domain/names';
 import { extractPrivateKey, type KeyTextProblem } from '@/domain/private-key-text';
+import { groupByKey } from '@/domain/record-maps';
 import type { SshKey } from '@/domain/ssh-key';
 import type { KeyInspection } from '@/services/key-tool';
 import type { AppContext } from './app-context';
@@ -27,17 +28,9 @@ type KeyImportResult = { status: 'imported' | 'duplicate'; key: SshKey } | { sta
 
 export const sortedKeysAtom = atom((get) => sortByName(get(keysAtom).values(), (key) => key.name));
 
-export const hostsByKeyIdAtom = atom((get): ReadonlyMap<string, readonly Host[]> => {
-  const hostsByKeyId = new Map<string, Host[]>();
-  for (const host of get(hostsAtom).values()) {
-    if (host.keyId !== null) {
-      const hosts = hostsByKeyId.get(host.keyId) ?? [];
-      hosts.push(host);
-      hostsByKeyId.set(host.keyId, hosts);
-    }
-  }
-  return hostsByKeyId;
-});
+export const hostsByKeyIdAtom = atom((get): ReadonlyMap<string | null, readonly Host[]> =>
+  groupByKey(get(hostsAtom).values(), (host) => host.keyId),
+);
 
 export function getKeyHosts({ store }: AppContext, keyId: string): readonly Host[] {
   return store.get(hostsByKeyIdAtom).get(keyId) ?? [];

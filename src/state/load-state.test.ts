@@ -6,9 +6,10 @@ import {
   storeTestRecords,
 } from '../../test/support/test-records';
 import { hostCollection, hostsAtom, keysAtom } from './collections';
+import { eraseAllData } from './erase-data';
 import { deleteHost, saveHost } from './hosts';
 import { generateKey, readPrivateKey } from './keys';
-import { deleteOrphans, eraseAllData, loadState } from './load-state';
+import { deleteOrphans, loadState } from './load-state';
 import { readSecret } from './secrets';
 import { settingsAtom, updateSettings } from './settings';
 import { runTransaction } from './storage/transaction';

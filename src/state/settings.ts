@@ -3,7 +3,7 @@ import { createDefaultSettings, settingsSchema, type Settings } from '@/domain/s
 import type { AppContext } from './app-context';
 import { defineSingleRecord } from './storage/collection';
 import { runTransaction } from './storage/transaction';
-import { unreadableRecordsAtom } from './storage/unreadable-records';
+import { hasUnreadableRecords } from './storage/unreadable-records';
 
 export const settingsRecord = defineSingleRecord({ name: 'settings', schema: settingsSchema });
 
@@ -26,9 +26,7 @@ export async function initializeSettings(
 ): Promise<void> {
   const { store } = context;
   store.set(defaultSettingsAtom, createDefaultSettings(colorScheme));
-  const isUnreadable = store
-    .get(unreadableRecordsAtom)
-    .some((record) => record.collectionName === settingsRecord.collection.name);
+  const isUnreadable = hasUnreadableRecords(store.get, settingsRecord.collection);
   if (store.get(settingsRecord.valueAtom) === null && !isUnreadable) {
     // A full disk must not prevent the launch. The defaults apply without being stored.
     await updateSettings(context, {}).catch(() => undefined);

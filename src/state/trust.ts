@@ -10,18 +10,14 @@ import {
 } from './collections';
 import { createId } from './ids';
 import { runTransaction } from './storage/transaction';
-import { unreadableRecordsAtom } from './storage/unreadable-records';
+import { hasUnreadableRecords } from './storage/unreadable-records';
 
 export const hasUnreadableKnownHostsAtom = atom((get) =>
-  get(unreadableRecordsAtom).some(
-    ({ collectionName }) => collectionName === knownHostCollection.name,
-  ),
+  hasUnreadableRecords(get, knownHostCollection),
 );
 
 export const hasUnreadableRdpCertPinsAtom = atom((get) =>
-  get(unreadableRecordsAtom).some(
-    ({ collectionName }) => collectionName === rdpCertPinCollection.name,
-  ),
+  hasUnreadableRecords(get, rdpCertPinCollection),
 );
 
 /** Stores `hostKey` as the only trusted key of `scope`. */

@@ -49,10 +49,6 @@ export function createTestFolder(fields: Partial<Folder> = {}): Folder {
   };
 }
 
-export function indexById<Item extends { id: string }>(records: Item[]): Map<string, Item> {
-  return new Map(records.map((record) => [record.id, record]));
-}
-
 /** Stores records as they are, without the host limit or the route check. */
 export function storeTestRecords(
   context: AppContext,

@@ -1,7 +1,7 @@
 import { folderFormSchema } from '../folder-form';
-import { DEFAULT_PORTS, getHostName, type Protocol } from '../host';
+import { DEFAULT_PORTS, type Protocol } from '../host';
 import { splitAddress, type AddressParts } from '../host-address';
-import { JUMP_CHAIN_MESSAGES, MAX_JUMP_HOST_COUNT } from '../jump-chain';
+import { linkJumpHosts, type HostRow } from './csv-jump-hosts';
 import { parseCsvTable, type ColumnKind, type CsvRow, type CsvTable } from './csv-table';
 import {
   assertDecoded,
@@ -11,7 +11,7 @@ import {
   type SourceValue,
 } from './host-fields';
 import { catchEntryError, HostEntryError } from './host-file-error';
-import type { ParsedEntries, ParsedHost, SkippedEntry } from './parsed-host';
+import type { ParsedEntries, SkippedEntry } from './parsed-host';
 
 const MAX_FOLDER_DEPTH = 20;
 
@@ -23,12 +23,6 @@ const PROTOCOLS_BY_NAME = new Map<string, Protocol>([
   ['rdp', 'rdp'],
   ['remote desktop', 'rdp'],
 ]);
-
-interface HostRow {
-  lineNumber: number;
-  host: ParsedHost;
-  jumpHostName: string | undefined;
-}
 
 export function parseCsvHosts(text: string, delimiter: string): ParsedEntries {
   const table = parseCsvTable(text, delimiter);
@@ -66,7 +60,7 @@ function listSkippedColumns({
   const { lineNumber } = header;
   const skipped: SkippedEntry[] = [];
   if (rows.some((row) => getCells(row, 'password').length > 0)) {
-    const reason = "Passwords aren't imported. You'll be asked for each when you first connect.";
+    const reason = 'Passwords aren’t imported. You’ll be asked for each when you first connect.';
     skipped.push({ lineNumber, name: 'Password column', reason });
   }
   if (unknownColumnNames.length > 0) {
@@ -74,7 +68,7 @@ function listSkippedColumns({
       lineNumber,
       name: truncateText(unknownColumnNames.join(', ')),
       reason:
-        "Columns with these names aren't imported. If one holds the port, username or jump host, rename it to Port, Username or Jump host.",
+        'Columns with these names aren’t imported. If one holds the port, username or jump host, rename it to Port, Username or Jump host.',
     });
   }
   return skipped;
@@ -104,7 +98,7 @@ function parseHostRow(table: CsvTable, row: CsvRow, isTypeProtocol: boolean): Ho
   const protocol = PROTOCOLS_BY_NAME.get(protocolName?.toLowerCase() ?? impliedProtocol);
   if (!protocol) {
     throw new HostEntryError(
-      `The protocol ${quoteText(protocolName ?? '')} isn't supported. Use SSH, SFTP or RDP.`,
+      `The protocol ${quoteText(protocolName ?? '')} isn’t supported. Use SSH, SFTP or RDP.`,
       lineNumber,
     );
   }
@@ -150,62 +144,9 @@ function parseFolderPath(path: SourceValue): string[] {
   for (const name of names) {
     const issue = folderFormSchema.shape.name.safeParse(name).error?.issues[0];
     if (issue) {
-      const reason = `The folder name ${quoteText(name)} isn't valid. ${issue.message}`;
+      const reason = `The folder name ${quoteText(name)} isn’t valid. ${issue.message}`;
       throw new HostEntryError(reason, path.lineNumber);
     }
   }
   return names;
-}
-
-/** Resolves each Jump host cell to the row with that label or address. */
-function linkJumpHosts(hostRows: HostRow[]): ParsedEntries {
-  const rowsByName = new Map<string, HostRow | 'ambiguous'>();
-  for (const row of hostRows) {
-    for (const name of new Set([row.host.label.toLowerCase(), row.host.address.toLowerCase()])) {
-      rowsByName.set(name, rowsByName.has(name) ? 'ambiguous' : row);
-    }
-  }
-
-  const hostsByKey = new Map<string, ParsedHost>();
-  const skipped: SkippedEntry[] = [];
-  for (const row of hostRows) {
-    const route = catchEntryError(() => resolveRoute(row, rowsByName));
-    if (route instanceof HostEntryError) {
-      const { lineNumber, message } = route;
-      skipped.push({ lineNumber, name: getHostName(row.host), reason: message });
-      continue;
-    }
-    route.forEach(({ host }, hopIndex) => {
-      hostsByKey.set(host.key, { ...host, jumpHostKey: route[hopIndex - 1]?.host.key ?? null });
-    });
-  }
-  return { hosts: [...hostsByKey.values()], skipped };
-}
-
-/** Returns the rows in connection order, ending with `target`. */
-function resolveRoute(target: HostRow, rowsByName: Map<string, HostRow | 'ambiguous'>): HostRow[] {
-  const createError = (reason: string): Error => new HostEntryError(reason, target.lineNumber);
-  const route = [target];
-  let name = target.jumpHostName;
-  while (name !== undefined) {
-    const jumpRow = rowsByName.get(name.toLowerCase());
-    if (!jumpRow) {
-      throw createError(`Its jump host ${quoteText(name)} needs a valid row in this file.`);
-    }
-    if (jumpRow === 'ambiguous') {
-      throw createError(`Its jump host ${quoteText(name)} matches more than one row.`);
-    }
-    if (jumpRow.host.protocol !== 'ssh') {
-      throw createError(`${JUMP_CHAIN_MESSAGES.notSsh}.`);
-    }
-    if (route.includes(jumpRow)) {
-      throw createError(`Its jump hosts loop back to ${quoteText(name)}.`);
-    }
-    if (route.length > MAX_JUMP_HOST_COUNT) {
-      throw createError(`${JUMP_CHAIN_MESSAGES.tooLong}.`);
-    }
-    route.unshift(jumpRow);
-    name = jumpRow.jumpHostName;
-  }
-  return route;
 }

@@ -110,7 +110,7 @@ function parseRows(text: string, delimiter: string): CsvRow[] {
     // After a quote error, the boundaries of all later rows are unreliable.
     if (rowIndex === errors[0]?.row) {
       throw new HostFileError(
-        `Line ${lineNumber} has a quotation mark that isn't closed properly.`,
+        `Line ${lineNumber} has a quotation mark that isn’t closed properly.`,
       );
     }
     const cells = rawCells.map(normalizeCell);

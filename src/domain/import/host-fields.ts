@@ -43,7 +43,7 @@ export function parseHostFields(
     const [issue] = result.error.issues;
     const fieldKey = issue?.path[0] as FieldKey;
     const { text, lineNumber } = values[fieldKey] ?? values.address;
-    const cause = text ? `${quoteText(text)} isn't valid` : 'is missing';
+    const cause = text ? `${quoteText(text)} isn’t valid` : 'is missing';
     throw new HostEntryError(
       `The ${FIELD_NAMES[fieldKey]} ${cause}. ${issue?.message}`,
       lineNumber,
@@ -57,7 +57,7 @@ export function parseHostFields(
 export function assertDecoded({ text, lineNumber }: SourceValue): void {
   if (text.includes(REPLACEMENT_CHARACTER)) {
     throw new HostEntryError(
-      `${quoteText(text)} has characters that can't be read. Save the file as UTF-8.`,
+      `${quoteText(text)} has characters that can’t be read. Save the file as UTF-8.`,
       lineNumber,
     );
   }

@@ -64,7 +64,7 @@ describe('readHostFile', () => {
 
   it.each([
     ['empty text', ' \n', /empty/],
-    ['binary data', 'PK\x03\x04\0\0', /isn't a text file/],
+    ['binary data', 'PK\x03\x04\0\0', /isn’t a text file/],
     ['prose', '\nDear Ana,\nhere are the servers.', /^Line 2 /],
     ['a header without rows', 'Name,Address\n', /no hosts/],
     ['a config of patterns only', 'Host *\n  User ana\n', /no hosts/],

@@ -37,7 +37,7 @@ function parseByFormat(text: string): ParsedHostFile {
   }
   if (text.includes('\0')) {
     throw new HostFileError(
-      "This isn't a text file. If it's a spreadsheet, save it as CSV UTF-8 first.",
+      'This isn’t a text file. If it’s a spreadsheet, save it as CSV UTF-8 first.',
     );
   }
   if (text.startsWith('{\\rtf')) {
@@ -55,6 +55,6 @@ function parseByFormat(text: string): ParsedHostFile {
   }
   const lineNumber = text.slice(0, text.search(/\S/)).split('\n').length;
   throw new HostFileError(
-    `Line ${lineNumber} doesn't start an OpenSSH config, an .rdp file or a CSV of hosts. A CSV needs a header row with an Address column.`,
+    `Line ${lineNumber} doesn’t start an OpenSSH config, an .rdp file or a CSV of hosts. A CSV needs a header row with an Address column.`,
   );
 }

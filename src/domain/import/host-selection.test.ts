@@ -1,4 +1,5 @@
-import { createTestHost, indexById } from '../../../test/support/test-records';
+import { createTestHost } from '../../../test/support/test-records';
+import { indexById } from '../record-maps';
 import { includeJumpHosts, selectHostsWithinLimit, toggleHost } from './host-selection';
 
 const hosts = indexById([

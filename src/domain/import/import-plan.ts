@@ -3,6 +3,7 @@ import type { Folder } from '../folder';
 import { listFolderPath } from '../folder-hierarchy';
 import { getHostName, type Host } from '../host';
 import { resolveJumpChain } from '../jump-chain';
+import { indexById } from '../record-maps';
 import type { Settings } from '../settings';
 import type { Snippet } from '../snippet';
 import type { KnownHost, RdpCertPin } from '../trust-records';
@@ -91,10 +92,6 @@ export function createImportPlan(contents: BackupContents, stored: StoredRecords
     snippets: contents.snippets.map((record) => ({ record, isNew: !snippetIds.has(record.id) })),
     appearance: changesSettings(contents.appearance, stored.settings) ? contents.appearance : null,
   };
-}
-
-function indexById<Item extends { id: string }>(records: readonly Item[]): Map<string, Item> {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 function resolveReference(id: string | null, storedIds: ReadonlyMap<string, string>) {

@@ -1,3 +1,5 @@
+import { groupByKey } from '../record-maps';
+
 type RecordsById<Item> = ReadonlyMap<string, Item>;
 
 /** `records` is the map that holds `record`, for keys that follow references. */
@@ -15,18 +17,13 @@ export function matchRecords<Item extends { id: string }>(
   const storedIds = new Map<string, string>();
   for (const getKey of [(record: Item) => record.id, ...keyGetters]) {
     const matchedIds = new Set(storedIds.values());
-    const candidateIdsByKey = new Map<string, string[]>();
-    for (const record of storedRecords.values()) {
-      if (!matchedIds.has(record.id)) {
-        const key = getKey(record, storedRecords);
-        const candidateIds = candidateIdsByKey.get(key) ?? [];
-        candidateIds.push(record.id);
-        candidateIdsByKey.set(key, candidateIds);
-      }
-    }
+    const candidatesByKey = groupByKey(
+      [...storedRecords.values()].filter(({ id }) => !matchedIds.has(id)),
+      (record) => getKey(record, storedRecords),
+    );
     for (const record of importedRecords.values()) {
-      if (candidateIdsByKey.size > 0 && !storedIds.has(record.id)) {
-        const storedId = candidateIdsByKey.get(getKey(record, importedRecords))?.shift();
+      if (candidatesByKey.size > 0 && !storedIds.has(record.id)) {
+        const storedId = candidatesByKey.get(getKey(record, importedRecords))?.shift()?.id;
         if (storedId !== undefined) {
           storedIds.set(record.id, storedId);
         }

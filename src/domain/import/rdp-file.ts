@@ -55,10 +55,10 @@ export function parseRdpFile(text: string): ParsedEntries {
   }
   const { lineNumber } = gateway;
   if (usageMethod === GATEWAY_FALLBACK_METHOD) {
-    const reason = `Remote Desktop Gateways aren't supported. ${address} will connect only where it can be reached directly.`;
+    const reason = `Remote Desktop Gateways aren’t supported. ${address} will connect only where it can be reached directly.`;
     return { hosts, skipped: [{ lineNumber, name: truncateText(gateway.text), reason }] };
   }
-  const reason = `It connects through the Remote Desktop Gateway ${quoteText(gateway.text)}, which isn't supported. Add it by hand with an SSH jump host instead.`;
+  const reason = `It connects through the Remote Desktop Gateway ${quoteText(gateway.text)}, which isn’t supported. Add it by hand with an SSH jump host instead.`;
   return { hosts: [], skipped: [{ lineNumber, name: address, reason }] };
 }
 

@@ -2,18 +2,11 @@ import { JUMP_CHAIN_MESSAGES, MAX_JUMP_HOST_COUNT } from '../jump-chain';
 import { parseHostFields, quoteText, truncateText, type HostFields } from './host-fields';
 import { assertHostCount, catchEntryError, HostEntryError } from './host-file-error';
 import type { ParsedEntries, ParsedHost, SkippedEntry } from './parsed-host';
+import { canEvaluateMatch, isAlias } from './ssh-config-conditions';
+import { createSectionIndex, type SectionIndex } from './ssh-config-index';
 import { parseProxy, type Destination } from './ssh-config-proxy';
 import { parseSections, type Section } from './ssh-config-sections';
-import {
-  canEvaluateMatch,
-  createSectionIndex,
-  expandTokens,
-  getAddress,
-  isAlias,
-  resolveSettings,
-  type SectionIndex,
-  type Settings,
-} from './ssh-config-settings';
+import { expandTokens, getAddress, resolveSettings, type Settings } from './ssh-config-settings';
 
 interface ResolvedHost {
   /** Equal for two hosts with the same alias, user, port, identity file and route. */
@@ -64,7 +57,7 @@ function listUnevaluatedMatches(sections: Section[]): SkippedEntry[] {
     .map(({ condition }) => ({
       lineNumber: condition.lineNumber,
       name: truncateText(`Match ${condition.text}`),
-      reason: "This Match block can't be evaluated here, so its settings aren't imported.",
+      reason: 'This Match block can’t be evaluated here, so its settings aren’t imported.',
     }));
 }
 

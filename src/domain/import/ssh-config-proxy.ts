@@ -34,7 +34,7 @@ export function parseProxy(proxy: Directive, target: HostFields): Destination[] 
       : parseSshCommand(words, target, proxy.lineNumber);
   if (!destinations) {
     throw new HostEntryError(
-      "Its ProxyCommand runs a program that can't run here. Only “ssh -W %h:%p” and ProxyJump can be imported.",
+      'Its ProxyCommand runs a program that can’t run here. Only “ssh -W %h:%p” and ProxyJump can be imported.',
       proxy.lineNumber,
     );
   }
@@ -49,7 +49,7 @@ function parseDestination(text: string, lineNumber: number): Destination {
   const { address, username, port, password } = splitAddress(text);
   if (address === '' || password !== undefined || username?.includes('%')) {
     throw new HostEntryError(
-      `The jump host ${quoteText(address)} isn't written as user@host:port.`,
+      `The jump host ${quoteText(address)} isn’t written as user@host:port.`,
       lineNumber,
     );
   }

@@ -64,14 +64,14 @@ export function parseSections(text: string): { sections: Section[]; skipped: Ski
       }
     } else if (keyword === 'include') {
       const reason =
-        "Included files can't be opened from here, so their hosts and settings are missing. Paste their contents in place of this line.";
+        'Included files can’t be opened from here, so their hosts and settings are missing. Paste their contents in place of this line.';
       skipped.push({ lineNumber, name: truncateText(line), reason });
       section.isUncertain = true;
     } else if (line !== '' && !SSH_KEYWORDS.has(keyword)) {
       skipped.push({
         lineNumber,
         name: truncateText(line),
-        reason: "This isn't an OpenSSH setting.",
+        reason: 'This isn’t an OpenSSH setting.',
       });
       // Above the first Host line, it is usually a title or a shell prompt.
       section.isUncertain ||= section !== sections[0];

@@ -2,7 +2,7 @@ import type { SshKey } from '@/domain/ssh-key';
 import type { KeyboardInteractiveChallenge } from '@/services/ssh-client';
 import type { AppContext } from '@/state/app-context';
 import { saveHostPassword } from '@/state/hosts';
-import { saveKeyPassphrase } from '@/state/keys';
+import { readKeyPassphrase, readPrivateKey, saveKeyPassphrase } from '@/state/keys';
 import { readSecret } from '@/state/secrets';
 import { ConnectionError } from './connection-failure';
 import {
@@ -70,14 +70,14 @@ export class SignInCredentials {
   }
 
   async getPrivateKey(key: SshKey): Promise<{ privateKey: string; passphrase: string | null }> {
-    const privateKey = await readSecret(this.context, key.privateRef);
+    const privateKey = await readPrivateKey(this.context, key);
     if (privateKey === null) {
       throw new ConnectionError('keyUnreadable');
     }
     if (!key.hasPassphrase) {
       return { privateKey, passphrase: null };
     }
-    const savedPassphrase = await readSecret(this.context, key.passphraseRef);
+    const savedPassphrase = await readKeyPassphrase(this.context, key);
     return {
       privateKey,
       passphrase: savedPassphrase ?? (await this.askPassphrase(key, privateKey)),

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { lockSchema } from '@/domain/lock';
 import { defineSingleRecord } from '../storage/collection';
-import { unreadableRecordsAtom } from '../storage/unreadable-records';
+import { hasUnreadableRecords } from '../storage/unreadable-records';
 
 /** In the keychain, so that a reset of the key-value store cannot turn the lock off. */
 export const lockRecord = defineSingleRecord({
@@ -14,11 +14,7 @@ export const lockAtom = lockRecord.valueAtom;
 
 /** An unreadable record counts as a lock whose passcode is unknown. */
 export const isLockEnabledAtom = atom(
-  (get) =>
-    get(lockAtom) !== null ||
-    get(unreadableRecordsAtom).some(
-      ({ collectionName }) => collectionName === lockRecord.collection.name,
-    ),
+  (get) => get(lockAtom) !== null || hasUnreadableRecords(get, lockRecord.collection),
 );
 
 /** False at launch, so an app with the lock on starts locked. */

@@ -45,7 +45,7 @@ export const SINGLE_RECORD_ID = 'current';
 
 const envelopeSchema = z.object({ version: z.number().int().min(1), data: z.unknown() });
 
-/** Defines records that are stored under one key each. Add the result to `load-state.ts`. */
+/** Defines records that are stored under one key each. Add the result to `ALL_COLLECTIONS`. */
 export function defineCollection<Item extends StoredRecord>({
   name,
   schema,
@@ -80,7 +80,7 @@ export function defineCollection<Item extends StoredRecord>({
   };
 }
 
-/** Defines one stored value. Add its `collection` to `load-state.ts`. */
+/** Defines one stored value. Add its `collection` to `ALL_COLLECTIONS`. */
 export function defineSingleRecord<Value>({
   schema,
   ...options

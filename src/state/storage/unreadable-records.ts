@@ -1,6 +1,6 @@
-import { atom, type Atom } from 'jotai';
+import { atom, type Atom, type Getter } from 'jotai';
 import type { AppContext } from '../app-context';
-import type { StoreName } from './collection';
+import type { Collection, StoreName } from './collection';
 import { getStore } from './stores';
 import { enqueueWrite } from './write-queue';
 
@@ -18,6 +18,10 @@ export const unreadableSourceAtom = atom<readonly UnreadableRecord[]>([]);
 export const unreadableRecordsAtom: Atom<readonly UnreadableRecord[]> = atom((get) =>
   get(unreadableSourceAtom),
 );
+
+export function hasUnreadableRecords(get: Getter, { name }: Pick<Collection, 'name'>): boolean {
+  return get(unreadableRecordsAtom).some(({ collectionName }) => collectionName === name);
+}
 
 /** Deletes the unreadable records of `collectionNames`. Call it only after a confirmation. */
 export function discardUnreadableRecords(

@@ -119,7 +119,7 @@ export class FakeRdpConnection implements RdpConnection {
     this.isHidden = isHidden;
   }
 
-  /** The simulated desktop has no pixels: `SimulatedDesktopView` draws it with views. */
+  /** The simulated desktop has no pixels: `SimulatedDesktopPicture` draws it with views. */
   readFrame(): Promise<never> {
     return Promise.reject(new Error('FakeRdpConnection has no framebuffer to read'));
   }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RemoteDesktopViewProps } from '@/services/remote-desktop-view';
 import { useServices } from '@/state/app-context';
-import { SimulatedDesktopPicture } from './simulated-desktop-picture';
+import { SimulatedDesktopPicture } from './desktop/simulated-desktop-picture';
 import { FakeRdpClient } from './rdp-client.fake';
 
 /** Shows a `FakeRdpClient`'s desktop. It reports no hardware keys and no mouse. */

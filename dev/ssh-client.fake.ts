@@ -19,8 +19,6 @@ export class FakeSshClient implements SshClient {
   readonly authAttempts: FakeAuthAttempt[] = [];
   /** The lines that have been added to each address's authorized_keys. */
   readonly authorizedKeysByAddress = new Map<string, string[]>();
-  /** The simulated duration of each network step. */
-  stepDelayMs = 0;
   sharedConfig = DEFAULT_SERVER_CONFIG;
   private readonly configByAddress = new Map<string, Partial<FakeServerConfig>>();
   private readonly treeByAddress = new Map<string, FakeFileTree>();

@@ -59,7 +59,7 @@ export class FakeSshConnection implements SshConnection {
     this.preferredKeyType = preferredKeyType;
     const { fault } = this.getConfig();
     const isSilent = fault === 'timeout' || fault === 'noBanner';
-    await this.waitForStep(isSilent ? this.options.stepTimeoutMs : this.client.stepDelayMs);
+    await this.waitForStep(isSilent ? this.options.stepTimeoutMs : 0);
 
     if (jumpConnection instanceof FakeSshConnection) {
       jumpConnection.assertAuthenticated();
@@ -247,7 +247,7 @@ export class FakeSshConnection implements SshConnection {
     }
   }
 
-  private async waitForStep(delayMs = this.client.stepDelayMs): Promise<void> {
+  private async waitForStep(delayMs = 0): Promise<void> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const delay = new Promise<void>((resolve) => {
       if (delayMs === 0) {

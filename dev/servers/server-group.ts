@@ -32,10 +32,18 @@ export class ServerGroup {
     return this.add(await startTcpProxy(options));
   }
 
-  /** Stops the members in reverse order. The group can then be used again. */
+  /** Stops the members in reverse order. One that fails does not keep the others running. */
   async stop(): Promise<void> {
+    const errors: unknown[] = [];
     for (const member of this.members.splice(0).reverse()) {
-      await member.stop();
+      try {
+        await member.stop();
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) {
+      throw new AggregateError(errors, `Failed to stop: ${errors.map(String).join('; ')}`);
     }
   }
 }

@@ -13,7 +13,7 @@ export interface ServerCommand {
 }
 
 export interface ServerProcess {
-  /** Sends SIGKILL to the server and its descendants, so that no client gets a goodbye. */
+  /** Sends SIGKILL to the server and its descendants, so that no client gets a disconnect message. */
   kill(): Promise<void>;
 }
 

@@ -1,10 +1,11 @@
 import { updateSettings } from '@/state/settings';
+import type { TestContext } from '../../test/support/test-context';
 import { createWorkspaceContext, openTab } from '../../test/support/workspace-context';
 import { getSession } from './connection/session-atoms';
 import { closeSession } from './connection/session-lifecycle';
 import { watchInterruptions } from './interruptions';
 
-let context: Awaited<ReturnType<typeof createWorkspaceContext>>;
+let context: TestContext;
 let sessionId: string;
 
 beforeEach(async () => {

@@ -1,5 +1,5 @@
 import { PNG_SIGNATURE } from '../../dev/image-scaler.fake';
-import { createTestContext } from '../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../test/support/test-context';
 import {
   createTestFolder,
   createTestHost,
@@ -15,12 +15,12 @@ import {
 import { deleteFolder } from './folders';
 import { deleteHost } from './hosts';
 
-function pickFile(context, bytes = PNG_SIGNATURE) {
+function pickFile(context: TestContext, bytes = PNG_SIGNATURE) {
   context.services.documentPicker.nextFile = { name: 'rack.png', bytes };
   return pickCustomImage(context);
 }
 
-const listIconRefs = (context) => [...context.store.get(imageUrisAtom).keys()];
+const listIconRefs = (context: TestContext) => [...context.store.get(imageUrisAtom).keys()];
 
 describe('pickCustomImage', () => {
   it('stores a readable image under the returned iconRef', async () => {

@@ -1,4 +1,4 @@
-import { createTestContext } from '../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../test/support/test-context';
 import {
   createTestFolder,
   createTestHost,
@@ -11,7 +11,7 @@ const top = createTestFolder({ id: 'top' });
 const middle = createTestFolder({ id: 'middle', parentId: 'top', color: '#123456' });
 const bottom = createTestFolder({ id: 'bottom', parentId: 'middle' });
 
-let context: ReturnType<typeof createTestContext<object>>;
+let context: TestContext;
 
 const getFolder = (folderId: string) => context.store.get(foldersAtom).get(folderId);
 

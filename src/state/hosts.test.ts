@@ -1,4 +1,4 @@
-import { createTestContext } from '../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../test/support/test-context';
 import {
   createTestDraft,
   createTestFolder,
@@ -16,7 +16,7 @@ import {
   saveHostPassword,
 } from './hosts';
 
-let context: ReturnType<typeof createTestContext<object>>;
+let context: TestContext;
 
 const getHost = (hostId: string) => context.store.get(hostsAtom).get(hostId);
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { listFolderPath } from '@/domain/folder-hierarchy';
 import { resolveJumpChain } from '@/domain/jump-chain';
 import { grantPro } from '../../test/support/grant-pro';
-import { createTestContext } from '../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../test/support/test-context';
 import { createTestDraft, createTestFolder } from '../../test/support/test-records';
 import { foldersAtom, hostsAtom } from './collections';
 import { deleteFolder, moveFolder, saveFolder } from './folders';
@@ -11,7 +11,6 @@ import { deleteHost, duplicateHost, moveHost, saveHost, saveHostPassword } from 
 import { loadState } from './load-state';
 import { isSecretRef } from './secrets';
 
-type TestContext = ReturnType<typeof createTestContext<object>>;
 type Action = (context: TestContext) => Promise<unknown>;
 
 const RUN_OPTIONS = { seed: 20_260_110, numRuns: 60 };

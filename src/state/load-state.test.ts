@@ -1,4 +1,4 @@
-import { createTestContext } from '../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../test/support/test-context';
 import {
   createTestDraft,
   createTestHost,
@@ -15,7 +15,7 @@ import { settingsAtom, updateSettings } from './settings';
 import { runTransaction } from './storage/transaction';
 import { discardUnreadableRecords, unreadableRecordsAtom } from './storage/unreadable-records';
 
-let context: ReturnType<typeof createTestContext<object>>;
+let context: TestContext;
 
 async function restartApp(colorScheme: 'dark' | 'light' = 'dark'): Promise<void> {
   context = createTestContext(context.services);

@@ -1,9 +1,9 @@
 import { createStore } from 'jotai';
-import { createTestContext } from '../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../test/support/test-context';
 import { loadState } from './load-state';
 import { deleteSnippet, saveSnippet, sortedSnippetsAtom } from './snippets';
 
-let context: ReturnType<typeof createTestContext>;
+let context: TestContext;
 
 beforeEach(async () => {
   context = createTestContext();

@@ -3,12 +3,8 @@ import { describeCloseReason } from '@/sessions/connection/close-text';
 import { cancelSession, closeAllSessions } from '@/sessions/connection/session-lifecycle';
 import type { SshServer, SshServerOptions } from '../../dev/servers/ssh-server';
 import { waitUntil } from '../../dev/servers/wait-until';
-import {
-  connectToHost,
-  getFailureText,
-  TestShellSession,
-  waitForCredentialPrompt,
-} from '../support/shell-sessions';
+import { waitForCredentialPrompt } from '../support/connection-prompts';
+import { connectToHost, getFailureText, TestShellSession } from '../support/shell-sessions';
 import { createLiveContext } from './support/live-context';
 import { getResourceCounts, waitForResourceRelease } from './support/resource-counts';
 import { storeServerHost } from './support/server-hosts';

@@ -3,13 +3,12 @@ import { saveHostPassword } from '@/state/hosts';
 import type { SshServer, SshServerOptions } from '../../dev/servers/ssh-server';
 import { waitUntil } from '../../dev/servers/wait-until';
 import {
-  connectToHost,
-  storeHost,
-  TestShellSession,
   trustNewHostKeys,
   waitForCredentialPrompt,
   waitForHostKeyPrompt,
-} from '../support/shell-sessions';
+} from '../support/connection-prompts';
+import { connectToHost, TestShellSession } from '../support/shell-sessions';
+import { storeHost } from '../support/store-host';
 import { createLiveContext } from './support/live-context';
 import { storeServerHost } from './support/server-hosts';
 import { startSshServer } from './support/servers';

@@ -10,9 +10,10 @@ import { cancelTransfer, retryFailedTransfers } from '@/sessions/sftp/transfers'
 import { waitUntil } from '../../dev/servers/wait-until';
 import { getStates, TestSftpSession } from '../support/sftp-sessions';
 import { connectToHost } from '../support/shell-sessions';
+import { hashBytes, hashFile, MB } from './support/bytes';
 import { getResourceCounts, waitForResourceRelease } from './support/resource-counts';
 import { startSshServer, stopAfterTest } from './support/servers';
-import { hashBytes, hashFile, MB, openLiveSftp, startServerWithSftpCommand } from './support/sftp';
+import { openLiveSftp, startServerWithSftpCommand } from './support/sftp';
 
 const SLOW_LINK = { bytesPerSecond: 4 * MB };
 const LARGE_CONTENT = randomBytes(16 * MB);

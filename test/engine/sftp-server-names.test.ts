@@ -2,9 +2,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { SFTPWrapper } from 'ssh2';
+import { trustNewHostKeys } from '../support/connection-prompts';
 
 import { getStates, TestSftpSession } from '../support/sftp-sessions';
-import { storeHost, trustNewHostKeys } from '../support/shell-sessions';
+import { storeHost } from '../support/store-host';
 import { createLiveContext } from './support/live-context';
 import { startScriptedSshServer } from './support/scripted-ssh-server';
 import { createLiveFileSystem } from './support/sftp';

@@ -6,8 +6,9 @@ import { enqueueTransfers } from '@/sessions/sftp/transfers';
 
 import { connectToHost } from '../support/shell-sessions';
 import { getStates } from '../support/sftp-sessions';
+import { hashBytes, hashFile, MB } from './support/bytes';
 import { startSshServer } from './support/servers';
-import { hashBytes, hashFile, MB, openLiveSftp, startServerWithSftpCommand } from './support/sftp';
+import { openLiveSftp, startServerWithSftpCommand } from './support/sftp';
 
 type LiveSftp = Awaited<ReturnType<typeof openLiveSftp>>;
 

@@ -14,6 +14,7 @@ import { getSanitizer } from '../../dev/engine-host/sanitizers';
 import type { TcpProxy } from '../../dev/servers/tcp-proxy';
 import { waitUntil } from '../../dev/servers/wait-until';
 import { TestShellSession } from '../support/shell-sessions';
+import { MB } from './support/bytes';
 import { createLiveContext } from './support/live-context';
 import { getResourceCounts, waitForResourceRelease } from './support/resource-counts';
 import { storeServerHost } from './support/server-hosts';
@@ -21,7 +22,6 @@ import { startSshServer, startTcpProxy } from './support/servers';
 
 const HOP_NAMES = ['first', 'second', 'third', 'target'];
 const HOP_STEPS = ['waiting', 'connecting', 'verifying', 'authenticating', 'ready'] as const;
-const MEGABYTE = 1024 * 1024;
 const SEED = Number(process.env.FAIRLEAD_SOAK_SEED ?? 1);
 
 jest.setTimeout(30 * 60_000);
@@ -96,7 +96,7 @@ it('leaks nothing over 500 connect and close cycles through 3 jump hosts', async
 
   await waitForResourceRelease(baseline);
   // 10 KB per connection. One libssh2 session alone takes 80 KB.
-  await expectBoundedMemory(initialByteCount, 16 * MEGABYTE);
+  await expectBoundedMemory(initialByteCount, 16 * MB);
 });
 
 it('runs 32 sessions at once, each with its own output', async () => {
@@ -178,6 +178,6 @@ describe(`links cut at random steps (seed ${SEED})`, () => {
 
     await runCycles(context, 1);
     await waitForResourceRelease(baseline);
-    await expectBoundedMemory(initialByteCount, 16 * MEGABYTE);
+    await expectBoundedMemory(initialByteCount, 16 * MB);
   });
 });

@@ -123,7 +123,7 @@ describe('connect through a jump host', () => {
           }),
       { stepTimeoutMs: 2_000 },
     );
-    // The pool keeps a connection only while it has a channel.
+    // This command ends with another code than `cancelled` if the late reply ends the connection.
     const command = jumpConnection.runCommand('never ends', '');
     const target = { address: LOOPBACK_ADDRESS, port: await findFreePort() };
 

@@ -1,24 +1,20 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { SshServer } from '../../dev/servers/ssh-server';
+import { hashBytes, MB } from './support/bytes';
 import { startSshServer } from './support/servers';
 import { IMPLEMENTATIONS, signIn, TestShell } from './support/ssh-connections';
 
-const MEGABYTE = 1024 * 1024;
 /** The engine's limit of unacknowledged output, plus one chunk. */
 const MAX_UNACKNOWLEDGED_BYTE_COUNT = (384 + 64) * 1024;
-
-function computeHash(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 /** Writes random bytes to `~/data` and returns their hash. */
 function writeRandomFile(server: SshServer, byteCount: number): string {
   const bytes = randomBytes(byteCount);
   writeFileSync(path.join(server.homeDirectory, 'data'), bytes);
-  return computeHash(bytes);
+  return hashBytes(bytes);
 }
 
 function countKeyExchanges(server: SshServer): number {
@@ -28,18 +24,18 @@ function countKeyExchanges(server: SshServer): number {
 describe.each(IMPLEMENTATIONS)('shell output from %s', (implementation) => {
   it('arrives unchanged over 100 MB', async () => {
     const server = await startSshServer({ implementation });
-    const expectedHash = writeRandomFile(server, 100 * MEGABYTE);
+    const expectedHash = writeRandomFile(server, 100 * MB);
     const shell = await TestShell.open(await signIn(server));
     await shell.startRawCommand('cat data -');
-    await shell.waitForByteCount(100 * MEGABYTE);
-    expect(computeHash(shell.getOutput())).toBe(expectedHash);
+    await shell.waitForByteCount(100 * MB);
+    expect(hashBytes(shell.getOutput())).toBe(expectedHash);
   });
 });
 
 describe.each(IMPLEMENTATIONS)(
   'a shell on %s whose output is not acknowledged',
   (implementation) => {
-    const BYTE_COUNT = 16 * MEGABYTE;
+    const BYTE_COUNT = 16 * MB;
 
     async function startPausedShell() {
       const server = await startSshServer({ implementation });
@@ -64,7 +60,7 @@ describe.each(IMPLEMENTATIONS)(
       const { shell, expectedHash } = await startPausedShell();
       shell.resume();
       await shell.waitForByteCount(BYTE_COUNT);
-      expect(computeHash(shell.getOutput())).toBe(expectedHash);
+      expect(hashBytes(shell.getOutput())).toBe(expectedHash);
     });
   },
 );
@@ -75,25 +71,25 @@ describe('rekeying under load', () => {
     const jumpConnection =
       jumpCount === 0 ? null : await signIn(await startSshServer({ configLines }));
     const server = await startSshServer({ configLines });
-    const expectedHash = writeRandomFile(server, 8 * MEGABYTE);
+    const expectedHash = writeRandomFile(server, 8 * MB);
     const connection = await signIn(server, { jumpConnection, keepaliveIntervalMs: 5 });
     const downloadShell = await TestShell.open(connection);
     const echoShell = await TestShell.open(connection);
-    const echoInput = randomBytes(4 * MEGABYTE);
-    const uploadInput = randomBytes(4 * MEGABYTE).toString('hex');
+    const echoInput = randomBytes(4 * MB);
+    const uploadInput = randomBytes(4 * MB).toString('hex');
 
     await echoShell.startRawCommand('cat');
     await downloadShell.startRawCommand('cat data -');
     echoShell.channel.write(echoInput);
     const [upload] = await Promise.all([
       connection.runCommand('sha256sum', uploadInput),
-      downloadShell.waitForByteCount(8 * MEGABYTE),
+      downloadShell.waitForByteCount(8 * MB),
       echoShell.waitForByteCount(echoInput.length),
     ]);
 
-    expect(upload.stdout).toContain(computeHash(Buffer.from(uploadInput)));
-    expect(computeHash(downloadShell.getOutput())).toBe(expectedHash);
-    expect(computeHash(echoShell.getOutput())).toBe(computeHash(echoInput));
+    expect(upload.stdout).toContain(hashBytes(Buffer.from(uploadInput)));
+    expect(hashBytes(downloadShell.getOutput())).toBe(expectedHash);
+    expect(hashBytes(echoShell.getOutput())).toBe(hashBytes(echoInput));
     expect(countKeyExchanges(server)).toBeGreaterThan(5);
   });
 

@@ -7,7 +7,7 @@ import { getFakeHostKey, type FakeServerConfig } from '../../dev/ssh-server.fake
 import { expect, test } from '../e2e/support/fixtures';
 import { getTerminal } from '../e2e/support/terminal';
 import { storeTrustedHost } from '../support/fake-hosts';
-import { storeHost } from '../support/shell-sessions';
+import { storeHost } from '../support/store-host';
 import { capture } from './support/capture';
 
 const BASTION_ADDRESS = 'gate.example.com';

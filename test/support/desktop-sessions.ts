@@ -1,18 +1,13 @@
 import type { Host } from '@/domain/host';
 import { getTrustScope } from '@/domain/trust';
-import {
-  connectionPrompts,
-  type CertificateRequest,
-} from '@/sessions/connection/connection-prompts';
-import { isSessionConnecting, type Session } from '@/sessions/connection/session';
-import { createSessionAtom } from '@/sessions/connection/session-atoms';
 import { createDesktopSession, getDesktop } from '@/sessions/rdp/desktop-session';
 import type { AppContext } from '@/state/app-context';
 import { loadState } from '@/state/load-state';
 import { saveRdpCertPin } from '@/state/trust';
 import { getFakeCertificate } from '../../dev/rdp-server.fake';
-import { storeHost, waitForAtom, type HostSetup } from './shell-sessions';
+import { storeHost, type HostSetup } from './store-host';
 import { createTestContext } from './test-context';
+import { waitForOutcome } from './wait-for-state';
 
 /** Stores a Remote Desktop host with a saved password and no pin. */
 export function storeDesktopHost(context: AppContext, fields: HostSetup = {}): Promise<Host> {
@@ -41,25 +36,6 @@ export async function storePinnedHost(
   const { fingerprintSha256 } = getFakeCertificate(host.address, host.port);
   await saveRdpCertPin(context, getTrustScope(host, jumpHosts), fingerprintSha256);
   return host;
-}
-
-/** Resolves when the session is open, closed or failed. */
-export function waitForOutcome(context: AppContext, sessionId: string): Promise<Session> {
-  const sessionAtom = createSessionAtom(sessionId);
-  return waitForAtom(context, sessionAtom, (session) => !isSessionConnecting(session));
-}
-
-export async function waitForCertificatePrompt(context: AppContext) {
-  const { request, respond } = await waitForAtom(
-    context,
-    connectionPrompts.currentAtom,
-    (prompt) => prompt.request.type === 'certificate',
-  );
-  return {
-    ...(request as CertificateRequest),
-    trust: () => respond('trust'),
-    cancel: () => respond(null),
-  };
 }
 
 /** Opens a visible desktop of 2000 × 1600 pixels in an area of 1000 × 800 points. */

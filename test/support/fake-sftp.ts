@@ -1,7 +1,8 @@
 import { removeSession } from '@/sessions/connection/session-lifecycle';
 import type { FakeServerConfig } from '../../dev/ssh-server.fake';
+import { trustNewHostKeys } from './connection-prompts';
 import { TestSftpSession } from './sftp-sessions';
-import { storeHost, trustNewHostKeys } from './shell-sessions';
+import { storeHost } from './store-host';
 import { createTestContext } from './test-context';
 
 const ADDRESS = 'files.example.com';

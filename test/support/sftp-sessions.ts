@@ -1,13 +1,12 @@
 import type { FileEntry, FileSide } from '@/domain/file-entry';
 import { isTransferActive, type Transfer, type TransferDirection } from '@/domain/transfer';
-import { isSessionConnecting, type Session } from '@/sessions/connection/session';
-import { createSessionAtom } from '@/sessions/connection/session-atoms';
+import type { Session } from '@/sessions/connection/session';
 import { getDirectoryOperations } from '@/sessions/sftp/directory-operations';
 import { createSftpSession } from '@/sessions/sftp/sftp-session';
 import { conflictPrompts, overwritePrompts } from '@/sessions/sftp/transfer-prompts';
 import { enqueueTransfers, getTransfersAtom } from '@/sessions/sftp/transfers';
 import type { AppContext } from '@/state/app-context';
-import { waitForAtom } from './shell-sessions';
+import { waitForAtom, waitForOutcome } from './wait-for-state';
 
 /** An SFTP session that copies between the documents directory and `remoteDirectory`. */
 export class TestSftpSession {
@@ -25,8 +24,7 @@ export class TestSftpSession {
 
   /** Resolves when the session is open, closed or failed. */
   waitForOutcome(): Promise<Session> {
-    const sessionAtom = createSessionAtom(this.id);
-    return waitForAtom(this.context, sessionAtom, (session) => !isSessionConnecting(session));
+    return waitForOutcome(this.context, this.id);
   }
 
   getOperations(side: FileSide) {

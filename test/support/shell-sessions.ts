@@ -1,75 +1,10 @@
-import type { Atom } from 'jotai';
-import type { Host } from '@/domain/host';
 import type { ShellChannel } from '@/services/ssh-client';
-import {
-  connectionPrompts,
-  type CredentialRequest,
-  type HostKeyRequest,
-} from '@/sessions/connection/connection-prompts';
 import { describeFailure, type FailureText } from '@/sessions/connection/failure-text';
-import { isSessionActive, isSessionConnecting, type Session } from '@/sessions/connection/session';
+import { isSessionActive, type Session } from '@/sessions/connection/session';
 import { createSessionAtom } from '@/sessions/connection/session-atoms';
 import { connectSession, createSession } from '@/sessions/connection/session-lifecycle';
 import type { AppContext } from '@/state/app-context';
-import { hostCollection, keyCollection } from '@/state/collections';
-import { runTransaction } from '@/state/storage/transaction';
-import { createTestHost } from './test-records';
-
-export interface HostSetup extends Partial<Host> {
-  /** Stored as the host's password. */
-  password?: string;
-  /** Stored as a key named "Work key", which becomes the host's first sign-in method. */
-  privateKey?: string;
-  hasPassphrase?: boolean;
-}
-
-/** Stores a host with its secrets, without the host limit or the route check. */
-export function storeHost(
-  context: AppContext,
-  { password, privateKey, hasPassphrase = false, ...fields }: HostSetup,
-): Promise<Host> {
-  return runTransaction(context, ({ putRecord, createSecret }) => {
-    const host = createTestHost(fields);
-    if (password !== undefined) {
-      host.secretRef = createSecret(password);
-    }
-    if (privateKey !== undefined) {
-      host.keyId = `${host.id}-key`;
-      host.authMethod = fields.authMethod ?? 'key';
-      putRecord(keyCollection, {
-        id: host.keyId,
-        name: 'Work key',
-        type: 'ed25519',
-        publicKey:
-          'ssh-ed25519 AAAAC3NzaC1lZDI1NTE5AAAAIAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA',
-        privateRef: createSecret(privateKey),
-        hasPassphrase,
-        passphraseRef: null,
-        createdAt: host.createdAt,
-      });
-    }
-    putRecord(hostCollection, host);
-    return host;
-  });
-}
-
-export function waitForAtom<Value>(
-  { store }: AppContext,
-  valueAtom: Atom<Value | null>,
-  isExpected: (value: Value) => boolean,
-): Promise<Value> {
-  return new Promise((resolve) => {
-    const checkValue = (): void => {
-      const value = store.get(valueAtom);
-      if (value !== null && isExpected(value)) {
-        unsubscribe();
-        resolve(value);
-      }
-    };
-    const unsubscribe = store.sub(valueAtom, checkValue);
-    checkValue();
-  });
-}
+import { waitForAtom, waitForOutcome } from './wait-for-state';
 
 /** A session whose driver opens a shell and collects its output. */
 export class TestShellSession {
@@ -114,8 +49,7 @@ export class TestShellSession {
 
   /** Resolves when the session is open, closed or failed. */
   waitForOutcome(): Promise<Session> {
-    const sessionAtom = createSessionAtom(this.id);
-    return waitForAtom(this.context, sessionAtom, (session) => !isSessionConnecting(session));
+    return waitForOutcome(this.context, this.id);
   }
 
   /** Resolves when the session is closed or failed. */
@@ -133,44 +67,4 @@ export function connectToHost(context: AppContext, hostId: string): Promise<Sess
 export function getFailureText({ failure, hops }: Session): FailureText | null {
   const hosts = hops.map(({ host }) => host);
   return failure && describeFailure(failure, hosts);
-}
-
-/** Answers Trust to every first-use prompt from now on. Returns the list of those prompts. */
-export function trustNewHostKeys({ store }: AppContext): HostKeyRequest[] {
-  const requests: HostKeyRequest[] = [];
-  store.sub(connectionPrompts.currentAtom, () => {
-    const prompt = store.get(connectionPrompts.currentAtom);
-    if (prompt?.request.type === 'hostKey' && prompt.request.verdict.status === 'unknown') {
-      requests.push(prompt.request);
-      queueMicrotask(() => prompt.respond('trust'));
-    }
-  });
-  return requests;
-}
-
-export async function waitForHostKeyPrompt(context: AppContext) {
-  const { request, respond } = await waitForAtom(
-    context,
-    connectionPrompts.currentAtom,
-    (prompt) => prompt.request.type === 'hostKey',
-  );
-  return {
-    ...(request as HostKeyRequest),
-    trust: () => respond('trust'),
-    cancel: () => respond(null),
-  };
-}
-
-export async function waitForCredentialPrompt(context: AppContext) {
-  const { request, respond } = await waitForAtom(
-    context,
-    connectionPrompts.currentAtom,
-    (prompt) => prompt.request.type === 'credential',
-  );
-  return {
-    ...(request as CredentialRequest),
-    answer: (...values: string[]) => respond({ values, shouldSave: false }),
-    answerAndSave: (...values: string[]) => respond({ values, shouldSave: true }),
-    cancel: () => respond(null),
-  };
 }

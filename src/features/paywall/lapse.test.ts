@@ -1,6 +1,8 @@
 import { isProAtom, refreshEntitlement } from '@/state/entitlement';
+import { trustNewHostKeys } from '../../../test/support/connection-prompts';
 import { grantPro } from '../../../test/support/grant-pro';
-import { connectToHost, storeHost, trustNewHostKeys } from '../../../test/support/shell-sessions';
+import { connectToHost } from '../../../test/support/shell-sessions';
+import { storeHost } from '../../../test/support/store-host';
 import { createTestContext } from '../../../test/support/test-context';
 
 it('connects to each of 5 hosts after a lapse', async () => {

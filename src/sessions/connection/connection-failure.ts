@@ -5,7 +5,7 @@ import { SshError, type SshErrorCode } from '@/services/ssh-client';
 export type RdpFailureCode =
   Exclude<RdpErrorCode, SshErrorCode> | 'rdpProtocolError' | 'pinUnreadable' | 'pinNotSaved';
 
-/** Every code has one row in failure-text.ts. */
+/** Every code has one row in ssh-failure-rows.ts or rdp-failure-rows.ts. */
 export type FailureCode =
   | SshErrorCode
   | RdpFailureCode

@@ -4,12 +4,11 @@ import { saveHostPassword, setHostPinned } from '@/state/hosts';
 import { removeKnownHost } from '@/state/trust';
 import { createFakePrivateKey } from '../../../dev/key-tool.fake';
 import {
-  connectToHost,
-  storeHost,
-  TestShellSession,
   trustNewHostKeys,
   waitForCredentialPrompt,
-} from '../../../test/support/shell-sessions';
+} from '../../../test/support/connection-prompts';
+import { connectToHost, TestShellSession } from '../../../test/support/shell-sessions';
+import { storeHost } from '../../../test/support/store-host';
 import { createTestContext } from '../../../test/support/test-context';
 import { storeTestRecords } from '../../../test/support/test-records';
 import { connectionPrompts } from './connection-prompts';

@@ -1,5 +1,5 @@
 import type { RdpFailureCode } from './connection-failure';
-import type { FailureRow } from './failure-text';
+import type { FailureRow } from './failure-row';
 
 export const RDP_FAILURE_ROWS: Record<RdpFailureCode, FailureRow> = {
   rdpProtocolError: {

@@ -1,13 +1,13 @@
 import { hostsAtom } from '@/state/collections';
 import { deleteHost } from '@/state/hosts';
 import { runTransaction } from '@/state/storage/transaction';
+import { trustNewHostKeys } from '../../../test/support/connection-prompts';
 import {
   connectToHost,
   getFailureText,
-  storeHost,
   TestShellSession,
-  trustNewHostKeys,
 } from '../../../test/support/shell-sessions';
+import { storeHost } from '../../../test/support/store-host';
 import { createTestContext } from '../../../test/support/test-context';
 import { getSession, sessionsAtom } from './session-atoms';
 import type { SessionAttempt } from './session-driver';

@@ -4,13 +4,11 @@ import { readSecret } from '@/state/secrets';
 import { createFakePrivateKey } from '../../../dev/key-tool.fake';
 import { createChallengeRound, type FakeServerConfig } from '../../../dev/ssh-server.fake';
 import {
-  connectToHost,
-  storeHost,
-  TestShellSession,
   trustNewHostKeys,
   waitForCredentialPrompt,
-  type HostSetup,
-} from '../../../test/support/shell-sessions';
+} from '../../../test/support/connection-prompts';
+import { connectToHost, TestShellSession } from '../../../test/support/shell-sessions';
+import { storeHost, type HostSetup } from '../../../test/support/store-host';
 import { createTestContext } from '../../../test/support/test-context';
 import { connectSession } from './session-lifecycle';
 

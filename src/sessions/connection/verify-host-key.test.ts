@@ -4,13 +4,9 @@ import { loadState } from '@/state/load-state';
 import { getStorageKey } from '@/state/storage/collection';
 import { saveKnownHost } from '@/state/trust';
 import { getFakeHostKey } from '../../../dev/ssh-server.fake';
-import {
-  connectToHost,
-  storeHost,
-  TestShellSession,
-  trustNewHostKeys,
-  waitForHostKeyPrompt,
-} from '../../../test/support/shell-sessions';
+import { trustNewHostKeys, waitForHostKeyPrompt } from '../../../test/support/connection-prompts';
+import { connectToHost, TestShellSession } from '../../../test/support/shell-sessions';
+import { storeHost } from '../../../test/support/store-host';
 import { createTestContext } from '../../../test/support/test-context';
 import { closeAllSessions } from './session-lifecycle';
 

@@ -7,15 +7,18 @@ import { getStorageKey } from '@/state/storage/collection';
 import { saveRdpCertPin } from '@/state/trust';
 import { REJECTED_PASSWORD } from '../../../dev/ssh-server.fake';
 import {
+  waitForCertificatePrompt,
+  waitForCredentialPrompt,
+} from '../../../test/support/connection-prompts';
+import {
   openTestDesktop,
   storeDesktopHost,
   storePinnedHost,
-  waitForCertificatePrompt,
-  waitForOutcome,
 } from '../../../test/support/desktop-sessions';
 import { storeTrustedHost } from '../../../test/support/fake-hosts';
-import { getFailureText, waitForCredentialPrompt } from '../../../test/support/shell-sessions';
+import { getFailureText } from '../../../test/support/shell-sessions';
 import { createTestContext } from '../../../test/support/test-context';
+import { waitForOutcome } from '../../../test/support/wait-for-state';
 import { describeCloseReason } from '../connection/close-text';
 import { cancelSession, connectSession, removeSession } from '../connection/session-lifecycle';
 import { createDesktopSession } from './desktop-session';

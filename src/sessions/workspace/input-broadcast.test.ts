@@ -1,6 +1,6 @@
 import { PRIVATE_MODES } from '@/domain/terminal-messages';
 import { storeTrustedHost } from '../../../test/support/fake-hosts';
-import { createTestContext } from '../../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../../test/support/test-context';
 import { getActiveTab, openTab } from '../../../test/support/workspace-context';
 import { handlePageMessage } from '../terminal/page-connection';
 import { setStickyModifier } from '../terminal/sticky-modifiers';
@@ -10,7 +10,7 @@ import { overlaysAtom } from '../terminal/terminal-state';
 import { toggleBroadcast } from './input-broadcast';
 import { closePane, splitPane, togglePaneMaximized } from './panes';
 
-let context: ReturnType<typeof createTestContext>;
+let context: TestContext;
 let firstId: string;
 let secondId: string;
 

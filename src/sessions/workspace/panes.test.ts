@@ -1,4 +1,5 @@
 import { listSessionIds } from '@/domain/split-layout';
+import type { TestContext } from '../../../test/support/test-context';
 import {
   createWorkspaceContext,
   getActiveTab,
@@ -8,7 +9,7 @@ import { sessionsAtom } from '../connection/session-atoms';
 import { activateAdjacentPane, closePane, splitPane, togglePaneMaximized } from './panes';
 import { activeHostIdAtom, tabsAtom } from './workspace-state';
 
-let context: Awaited<ReturnType<typeof createWorkspaceContext>>;
+let context: TestContext;
 let firstId: string;
 
 beforeEach(async () => {

@@ -1,4 +1,5 @@
 import { deleteHost } from '@/state/hosts';
+import type { TestContext } from '../../../test/support/test-context';
 import {
   createWorkspaceContext,
   getActiveTab,
@@ -16,7 +17,7 @@ import {
   tabSummariesAtom,
 } from './workspace-state';
 
-let context: Awaited<ReturnType<typeof createWorkspaceContext>>;
+let context: TestContext;
 
 beforeEach(async () => {
   context = await createWorkspaceContext();

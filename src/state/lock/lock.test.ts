@@ -1,12 +1,18 @@
-import { createTestContext } from '../../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../../test/support/test-context';
 import { loadState } from '../load-state';
 import { reportActivity, runWithLockGrace, watchInactivity } from './inactivity';
 import { isLockedAtom } from './lock-record';
-import { removeLock, setPasscode, updateLockOptions, verifyPasscode } from './passcode';
+import {
+  removeLock,
+  setPasscode,
+  updateLockOptions,
+  verifyPasscode,
+  type LockOptions,
+} from './passcode';
 
 const PASSCODE = '135790';
 
-async function createContextWithLock(lockAfterSeconds = 60) {
+async function createContextWithLock(lockAfterSeconds: LockOptions['lockAfterSeconds'] = 60) {
   const context = createTestContext();
   await loadState(context, 'dark');
   await setPasscode(context, PASSCODE);
@@ -15,25 +21,25 @@ async function createContextWithLock(lockAfterSeconds = 60) {
   return context;
 }
 
-async function restartApp({ services }) {
+async function restartApp({ services }: TestContext) {
   const context = createTestContext(services);
   await loadState(context, 'dark');
   return context;
 }
 
-async function failAttempts(context, attemptCount) {
+async function failAttempts(context: TestContext, attemptCount: number) {
   for (let index = 0; index < attemptCount; index += 1) {
     await verifyPasscode(context, '000000');
   }
 }
 
-function leaveApp({ services }, durationMs) {
+function leaveApp({ services }: TestContext, durationMs: number) {
   services.appLifecycle.setPhase('background');
   services.clock.advanceTime(durationMs);
   services.appLifecycle.setPhase('active');
 }
 
-const isLocked = (context) => context.store.get(isLockedAtom);
+const isLocked = (context: TestContext) => context.store.get(isLockedAtom);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/support/test-context';
+import { createTestContext, type TestContext } from '../../../test/support/test-context';
 import {
   createTestDraft,
   createTestFolder,
@@ -10,7 +10,7 @@ import { folderCollection, foldersAtom, hostCollection, hostsAtom } from '../col
 import { saveHost } from '../hosts';
 import { runTransaction } from './transaction';
 
-let context: ReturnType<typeof createTestContext<object>>;
+let context: TestContext;
 
 function captureState() {
   return {

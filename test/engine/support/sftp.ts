@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { FileSystem } from '@/services/file-system';
@@ -14,8 +13,6 @@ import { TestSftpSession } from '../../support/sftp-sessions';
 import { createLiveContext } from './live-context';
 import { storeServerHost } from './server-hosts';
 import { startSshServer, startTcpProxy, stopAfterTest } from './servers';
-
-export const MB = 1024 * 1024;
 
 /** The shipped adapter on a temporary directory that is deleted after the current test. */
 export function createLiveFileSystem(): FileSystem {
@@ -78,13 +75,4 @@ function writeFiles(directory: string, files: Files): void {
     mkdirSync(path.dirname(filePath), { recursive: true });
     writeFileSync(filePath, content);
   }
-}
-
-/** Jest compares large buffers slowly, and prints them on failure. */
-export function hashBytes(bytes: string | Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
-
-export function hashFile(filePath: string): string {
-  return hashBytes(readFileSync(filePath));
 }

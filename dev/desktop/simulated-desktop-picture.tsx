@@ -15,13 +15,13 @@ import {
   getWindowFrames,
   TASKBAR_HEIGHT,
   type DesktopScene,
-} from './desktop/desktop-scene';
-import type { SimulatedDesktop } from './desktop/simulated-desktop';
+} from './desktop-scene';
+import type { SimulatedDesktop } from './simulated-desktop';
 
 const WALLPAPER_COLORS = ['#0a2a66', '#1668c9', '#6cc0ee'] as const;
 const SHADOW = '0 10px 32px rgba(0, 0, 0, 0.35)';
-const INK = '#1b1b1f';
-const ACCENT = '#0b66c3';
+const TEXT_COLOR = '#1b1b1f';
+const ACCENT_COLOR = '#0b66c3';
 
 /** Draws with views, not pixels, so that it shows in a browser, in Jest and on a device. */
 export function SimulatedDesktopPicture({ desktop }: { desktop: SimulatedDesktop }): ReactElement {
@@ -82,9 +82,9 @@ function NotesWindow({ scene }: { scene: DesktopScene }): ReactElement | null {
         className="flex-row items-center gap-2 bg-[#e9eef6] pl-3 pr-4"
         style={{ height: frames.titleBar.height }}
       >
-        <NotepadText size={16} color={ACCENT} />
+        <NotepadText size={16} color={ACCENT_COLOR} />
         <Text className="flex-1 text-[12px] text-[#1b1b1f]">Untitled – Notes</Text>
-        <X size={15} color={INK} />
+        <X size={15} color={TEXT_COLOR} />
       </View>
       <View className="flex-1 overflow-hidden px-4 py-3">
         <Text
@@ -112,10 +112,10 @@ function Taskbar({ scene }: { scene: DesktopScene }): ReactElement {
         </Text>
       </View>
       <View className="absolute items-center justify-center" style={start}>
-        <LayoutGrid size={24} color={ACCENT} fill={ACCENT} />
+        <LayoutGrid size={24} color={ACCENT_COLOR} fill={ACCENT_COLOR} />
       </View>
       <View className="absolute items-center justify-center rounded bg-white/70" style={notes}>
-        <NotepadText size={22} color={ACCENT} />
+        <NotepadText size={22} color={ACCENT_COLOR} />
       </View>
     </>
   );
@@ -152,7 +152,7 @@ function Menu({ scene }: { scene: DesktopScene }): ReactElement | null {
           className="flex-1 justify-center px-4"
           style={containsPoint(frame, scene.pointer) && { backgroundColor: '#0000001a' }}
         >
-          <Text style={{ color: isSecurity ? '#ffffff' : INK }}>{command}</Text>
+          <Text style={{ color: isSecurity ? '#ffffff' : TEXT_COLOR }}>{command}</Text>
         </View>
       ))}
     </View>

@@ -23,6 +23,7 @@ import { FakeRdpClient } from './rdp-client.fake';
 import { FakeScreenPrivacy } from './screen-privacy.fake';
 import { FakeSharing } from './sharing.fake';
 import { FakeSshClient } from './ssh-client.fake';
+import { FakeSystemAppearance } from './system-appearance.fake';
 
 const EmptyView = (): null => null;
 
@@ -54,6 +55,7 @@ export function createFakeServices() {
     screenPrivacy: new FakeScreenPrivacy(),
     sharing: new FakeSharing(),
     ssh: new FakeSshClient(fileSystem.tree),
+    systemAppearance: new FakeSystemAppearance(),
     appInfo: new FakeAppInfo(),
     billing: new FakeBilling(),
     clock: new FakeClock(),

@@ -27,6 +27,7 @@ import { deviceRandom } from './random';
 import { NativeRemoteDesktopView } from './remote-desktop-view';
 import { deviceScreenPrivacy } from './screen-privacy';
 import { deviceSharing } from './sharing';
+import { deviceSystemAppearance } from './system-appearance';
 import { WebViewTerminalPage } from './terminal-page-view';
 
 export function createDeviceServices(): Services {
@@ -56,6 +57,7 @@ export function createDeviceServices(): Services {
     screenPrivacy: deviceScreenPrivacy,
     sharing: deviceSharing,
     ssh: createSshClient(engine),
+    systemAppearance: deviceSystemAppearance,
     ContextMenu: NativeContextMenu,
     RemoteDesktopView: NativeRemoteDesktopView,
     TerminalPageView: WebViewTerminalPage,

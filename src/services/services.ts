@@ -25,6 +25,7 @@ import type { RemoteDesktopView } from './remote-desktop-view';
 import type { ScreenPrivacy } from './screen-privacy';
 import type { Sharing } from './sharing';
 import type { SshClient } from './ssh-client';
+import type { SystemAppearance } from './system-appearance';
 import type { TerminalPageViewProps } from './terminal-page-view';
 
 /** Everything that the app needs from the device. An entry point hands it to `Root`. */
@@ -53,6 +54,7 @@ export interface Services {
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
   ssh: SshClient;
+  systemAppearance: SystemAppearance;
   ContextMenu: ComponentType<ContextMenuProps>;
   RemoteDesktopView: RemoteDesktopView;
   TerminalPageView: ComponentType<TerminalPageViewProps>;

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useServices } from '@/state/app-context';
 import type { Theme } from '@/theme/theme';
 import { ThemeProvider } from '@/theme/theme-context';
 import { ErrorBoundary } from './error-boundary';
@@ -10,11 +11,13 @@ interface AppFrameProps {
   children: ReactNode;
 }
 
-/** Applies `theme` to the views, the status bar and the window that shows during a rotation. */
+/** Applies `theme` to the app's views, the system's, and the window that shows during a rotation. */
 export function AppFrame({ theme, children }: AppFrameProps): ReactElement {
+  const { systemAppearance } = useServices();
   useEffect(() => {
+    systemAppearance.setColorScheme(theme.colorScheme);
     void setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
+  }, [systemAppearance, theme]);
 
   return (
     <ThemeProvider theme={theme}>

@@ -9,6 +9,7 @@ import { useTheme } from '@/theme/theme-context';
 import { Button } from './button';
 import { mergeClasses } from './class-names';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 /** A light theme's `warning` is brown, so that text is legible. Its tint would look grey. */
 const LIGHT_WARNING_TINT = '#f5a300';
@@ -40,6 +41,7 @@ export function Notice({
   const { colors, colorScheme } = useTheme();
   const color = colors[tone];
   const tint = tone === 'warning' && colorScheme === 'light' ? LIGHT_WARNING_TINT : color;
+  useAnnouncement(tone === 'destructive' ? message : undefined);
   return (
     <View
       role={tone === 'destructive' ? 'alert' : 'status'}

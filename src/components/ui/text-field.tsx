@@ -1,21 +1,45 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  startTransition,
+  use,
+  useOptimistic,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { applyOpacity } from '@/theme/color';
 import { useTheme } from '@/theme/theme-context';
 import { mergeClasses } from './class-names';
 import { IconButton } from './icon-button';
 import { InputActivityContext } from './input-activity';
 import { MAX_FONT_SCALE, Text } from './text';
+import { useAnnouncement } from './use-announcement';
+
+/** iOS makes the selection colour translucent itself. Android draws it as given, behind the text. */
+const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A bare themed input. Autocorrect, capitals and smart punctuation are off unless overridden. */
-export function Input({ className, ...props }: InputProps): ReactElement {
+export function Input({ value, onChangeText, className, ...props }: InputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const reportActivity = use(InputActivityContext);
+  // A sheet's portal delivers a new `value` one commit late. React Native would write the old one
+  // back to the native field, which moves the caret and ends an input method's composition.
+  const [shownValue, showTypedText] = useOptimistic(value);
+
+  function handleChangeText(text: string): void {
+    startTransition(() => showTypedText(text));
+    onChangeText?.(text);
+  }
+
   return (
     <TextInput
+      value={shownValue}
+      onChangeText={handleChangeText}
       onChange={reportActivity}
       autoCapitalize="none"
       autoComplete="off"
@@ -24,7 +48,9 @@ export function Input({ className, ...props }: InputProps): ReactElement {
       smartInsertDelete={false}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.primary}
+      selectionColor={applyOpacity(colors.primary, SELECTION_OPACITY)}
+      selectionHandleColor={colors.primary}
+      cursorColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses(
         'min-w-0 p-0 font-normal text-[15px] text-foreground outline-none',
@@ -56,6 +82,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
   const isInline = layout === 'inline';
   const labelText = (
     <Text

@@ -80,6 +80,12 @@ function SheetPanel({
         paddingTop: insets.top + margin,
         paddingBottom: insets.bottom + margin,
       };
+  // A small Android phone is compact in landscape too, with its navigation bar at one side.
+  const edgePadding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
   const panelStyle: ViewStyle = {
     width: '100%',
     maxWidth: isCompact ? undefined : maxWidth,
@@ -92,7 +98,7 @@ function SheetPanel({
   };
 
   return (
-    <View aria-hidden={!isTopSheet} className="absolute inset-0">
+    <View aria-hidden={!isTopSheet} collapsable={false} className="absolute inset-0">
       <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={StyleSheet.absoluteFill}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black/55" />
       </Animated.View>
@@ -109,12 +115,10 @@ function SheetPanel({
               aria-label={label}
               onAccessibilityEscape={onClose}
               className={mergeClasses(
-                'shrink overflow-hidden bg-background',
-                // Yoga stretches a parent of automatic height around a child that grows.
-                variant === 'editor' && 'grow',
+                'shrink grow overflow-hidden bg-background',
                 isCompact ? 'rounded-t-sheet' : 'rounded-sheet border border-border',
               )}
-              style={{ boxShadow: FLOATING_SHADOW, paddingBottom: isCompact ? insets.bottom : 0 }}
+              style={[{ boxShadow: FLOATING_SHADOW }, isCompact && edgePadding]}
             >
               {children}
             </View>

@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useBackHandler } from '@/components/ui/use-back-handler';
 import { useLayout } from '@/components/ui/use-layout';
@@ -38,7 +38,13 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
   const { isCollapsed, setIsCollapsed, isShown, isFullScreen, coverage, edges, edge, width } =
     placement;
   const { keyboardHeight, hasTabStrip, hasKeyBar, getTabArea } = usePaneAreas(placement);
-  const showHostList = (): void => setIsCollapsed(false);
+
+  // A covered field, such as the host search, would keep the focus and the keyboard.
+  function changeCollapsed(shouldCollapse: boolean): void {
+    Keyboard.dismiss();
+    setIsCollapsed(shouldCollapse);
+  }
+  const showHostList = (): void => changeCollapsed(false);
 
   useEffect(() => watchInterruptions(context), [context]);
   useBackHandler(showHostList, coverage === 'navigator');
@@ -46,7 +52,12 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
   const setCoverage = useSetAtom(workspaceCoverageAtom);
   useEffect(() => setCoverage(coverage), [coverage, setCoverage]);
 
-  const handleShowRequest = useEffectEvent(() => !isHostsTab && onShowHostsTab());
+  const handleShowRequest = useEffectEvent(() => {
+    Keyboard.dismiss();
+    if (!isHostsTab) {
+      onShowHostsTab();
+    }
+  });
   useEffect(() => context.store.sub(showRequestCountAtom, () => handleShowRequest()), [context]);
 
   // Only the position is animated. The width changes once, so each terminal resizes once.
@@ -97,7 +108,7 @@ export function WorkspaceLayer({ isHostsTab, onShowHostsTab }: WorkspaceLayerPro
           edges={edges}
           edgeX={edgeX}
           centerY={(layout.height - keyboardHeight) / 2}
-          onCollapsedChange={setIsCollapsed}
+          onCollapsedChange={changeCollapsed}
         />
       )}
       {isShown && activeTab && hasKeyBar(activeTab) && (

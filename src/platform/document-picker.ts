@@ -1,21 +1,20 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import type { DocumentPicker, PickedDocument } from '@/services/document-picker';
+import { pickDocumentCopies } from './pick-document-copies';
 
 async function pickAndRead(maxByteCount: number): Promise<PickedDocument> {
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
-  const asset = assets?.[0];
+  const [asset] = await pickDocumentCopies({ multiple: false });
   if (!asset) {
     return { status: 'cancelled' };
   }
-  const cachedCopy = new File(asset.uri);
+  const copy = new File(asset.uri);
   try {
-    if (cachedCopy.size > maxByteCount) {
+    if (copy.size > maxByteCount) {
       return { status: 'tooLarge', name: asset.name };
     }
-    return { status: 'picked', name: asset.name, bytes: await cachedCopy.bytes() };
+    return { status: 'picked', name: asset.name, bytes: await copy.bytes() };
   } finally {
-    cachedCopy.delete();
+    copy.delete();
   }
 }
 

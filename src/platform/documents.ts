@@ -1,8 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { FileSystem, PickedFile } from '@/services/file-system';
 import { convertUriToPath } from './file-uri';
+import { pickDocumentCopies } from './pick-document-copies';
 
 /** On Android `Paths.document` is filesDir, which also holds files that Files must not show. */
 const ANDROID_DIRECTORY_NAME = 'documents';
@@ -17,8 +17,8 @@ function createDocumentsDirectory(): Directory {
 }
 
 async function pickFiles(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-  return (assets ?? []).map(({ name, uri }) => ({ name, path: convertUriToPath(uri) }));
+  const assets = await pickDocumentCopies({ multiple: true });
+  return assets.map(({ name, uri }) => ({ name, path: convertUriToPath(uri) }));
 }
 
 /** The parts of `FileSystem` that differ by platform. */

@@ -9,4 +9,12 @@ describe('decodeText', () => {
   ])('decodes %s', (_encoding, bytes) => {
     expect(decodeText(Uint8Array.from(bytes))).toBe('aé');
   });
+
+  it('decodes a UTF-16 surrogate pair', () => {
+    expect(decodeText(Uint8Array.of(0xff, 0xfe, 0x3d, 0xd8, 0x80, 0xde))).toBe('🚀');
+  });
+
+  it('ignores the odd last byte of truncated UTF-16', () => {
+    expect(decodeText(Uint8Array.of(0xff, 0xfe, 0x61, 0, 0x62))).toBe('a');
+  });
 });

@@ -1,7 +1,7 @@
 import './theme/global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createStore, Provider as StoreProvider, useAtomValue } from 'jotai';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { AppLayers } from './features/shell/app-layers';
 import { RecoveryScreen } from './features/shell/recovery-screen';
 import { getSystemColorScheme, useStartup } from './features/shell/use-startup';
 import type { Services } from './services/services';
+import { closeAllSessions } from './sessions/connection/session-lifecycle';
 import { AppReactContext, useAppContext } from './state/app-context';
 import { imageUrisAtom } from './state/custom-images';
 import { settingsAtom } from './state/settings';
@@ -22,6 +23,9 @@ void preventAutoHideAsync();
 
 export function Root({ services }: { services: Services }): ReactElement {
   const [context] = useState(() => ({ store: createStore(), services }));
+  // Android can destroy the activity and keep the process. The next Root has a new store, so
+  // nothing could reach or close this one's connections.
+  useEffect(() => () => closeAllSessions(context, { type: 'user' }), [context]);
   return (
     <AppReactContext value={context}>
       <StoreProvider store={context.store}>

@@ -30,6 +30,8 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    // Timers then fire only while a test waits, inside act, and none outlives its test file.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       ...sharedOptions.moduleNameMapper,

@@ -1,13 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import type { FakeServerConfig } from '../../dev/ssh-server.fake';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 
 const CONNECTED_TAB = { name: 'web, Connected' };
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens web, behind bastion, from Quick Access. Both are trusted and have a saved password. */
 async function connectToWeb(server: 'bastion' | 'web', config: Partial<FakeServerConfig>) {
@@ -41,7 +38,7 @@ describe('connecting', () => {
     await connectToWeb('bastion', { password: 'rotated' });
 
     await pressButton('Enter password');
-    fireEvent.changeText(await screen.findByLabelText('Password'), 'rotated');
+    await fireEventAsync.changeText(await screen.findByLabelText('Password'), 'rotated');
     await pressButton('Sign in');
 
     expect(await screen.findByRole('tab', CONNECTED_TAB)).toBeOnTheScreen();
@@ -65,10 +62,19 @@ describe('connecting', () => {
     expect(ssh.getOpenConnections()).toEqual([]);
   });
 
+  it('closes every hop when the app unmounts', async () => {
+    const { ssh } = await connectToWeb('web', {});
+    await screen.findByRole('tab', CONNECTED_TAB);
+
+    await screen.unmountAsync();
+
+    expect(ssh.getOpenConnections()).toEqual([]);
+  });
+
   it('reconnects from the closed banner', async () => {
     const { ssh } = await connectToWeb('web', {});
     await screen.findByRole('tab', CONNECTED_TAB);
-    act(() => ssh.dropNetwork());
+    await act(async () => ssh.dropNetwork());
     expect(screen.getByText('bastion stopped answering.')).toBeOnTheScreen();
 
     await pressButton('Reconnect');

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { updateSettings } from '@/state/settings';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen-actions';
 import { createTestHost, storeTestRecords } from '../support/test-records';
 
 const hosts = [
@@ -11,13 +12,13 @@ const hosts = [
 describe('Home', () => {
   it('opens the Host Editor from the empty state', async () => {
     await renderApp();
-    fireEvent.press(screen.getByRole('button', { name: 'Add your first host' }));
+    await pressButton('Add your first host');
     expect(await screen.findByLabelText('Address')).toBeOnTheScreen();
   });
 
   it('lists only the hosts of the pressed card’s protocol', async () => {
     await renderApp({ prepare: (context) => storeTestRecords(context, { hosts }) });
-    fireEvent.press(screen.getByRole('button', { name: 'Remote Desktop' }));
+    await pressButton('Remote Desktop');
     expect(await screen.findByText('office')).toBeOnTheScreen();
     expect(screen.queryByText('web')).not.toBeOnTheScreen();
   });

@@ -1,20 +1,17 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import type { AppContext } from '@/state/app-context';
 import { knownHostCollection } from '@/state/collections';
 import { generateKey } from '@/state/keys';
 import { getStorageKey } from '@/state/storage/collection';
 import { createFakePrivateKey } from '../../dev/key-tool.fake';
 import { renderApp } from '../support/render-app';
+import { pressTab, pressText } from '../support/screen-actions';
 import { createTestHost, storeTestRecords } from '../support/test-records';
 import { storeTestTrustRecords } from '../support/test-trust-records';
 
-async function pressText(text: string): Promise<void> {
-  fireEvent.press(await screen.findByText(text));
-}
-
 async function renderKeysTab(options?: Parameters<typeof renderApp>[0]) {
   const services = await renderApp(options);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Keys' }));
+  await pressTab('Keys');
   return services;
 }
 
@@ -63,10 +60,10 @@ describe('Keys tab', () => {
     await renderKeysTab({ prepare: storeTestTrustRecords });
     await pressText('Trusted hosts');
 
-    fireEvent.changeText(await screen.findByPlaceholderText('Search'), '3389');
+    await fireEventAsync.changeText(await screen.findByPlaceholderText('Search'), '3389');
     await pressText('Remove');
     const dialog = await screen.findByLabelText('Stop trusting 10.20.0.2:3389?');
-    fireEvent.press(within(dialog).getByText('Remove'));
+    await fireEventAsync.press(within(dialog).getByText('Remove'));
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });

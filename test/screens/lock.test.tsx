@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setPasscode, updateLockOptions } from '@/state/lock/passcode';
 import { renderApp } from '../support/render-app';
 
@@ -12,8 +12,8 @@ function renderLockedApp({ requirePasscode = false, ...authentication } = {}) {
   });
 }
 
-function leaveApp({ appLifecycle, clock }, durationMs) {
-  act(() => {
+async function leaveApp({ appLifecycle, clock }, durationMs) {
+  await act(async () => {
     appLifecycle.setPhase('background');
     clock.advanceTime(durationMs);
     appLifecycle.setPhase('active');
@@ -21,7 +21,7 @@ function leaveApp({ appLifecycle, clock }, durationMs) {
 }
 
 async function unlockWithPasscode() {
-  fireEvent.changeText(screen.getByLabelText('Passcode'), '135790');
+  await fireEventAsync.changeText(screen.getByLabelText('Passcode'), '135790');
   await waitFor(() => expect(screen.queryByText('Fairlead is locked')).not.toBeOnTheScreen());
 }
 
@@ -36,7 +36,7 @@ describe('Lock screen', () => {
   it('falls back to the passcode when biometrics are denied', async () => {
     const services = await renderLockedApp();
     await waitFor(() => expect(services.deviceAuthentication.biometricPromptCount).toBe(1));
-    fireEvent.changeText(screen.getByLabelText('Passcode'), '135790');
+    await fireEventAsync.changeText(screen.getByLabelText('Passcode'), '135790');
     expect(await findHome()).toBeOnTheScreen();
   });
 
@@ -54,7 +54,7 @@ describe('Lock screen', () => {
   it('dismisses system sheets and menus when it covers the app', async () => {
     const services = await renderLockedApp({ requirePasscode: true });
     await unlockWithPasscode();
-    leaveApp(services, 120_000);
+    await leaveApp(services, 120_000);
     expect(services.screenPrivacy.dismissalCount).toBe(1);
   });
 });

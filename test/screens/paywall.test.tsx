@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { FakeBillingOptions } from '../../dev/billing.fake';
 import { grantPro } from '../support/grant-pro';
 import { renderApp } from '../support/render-app';
-
-async function pressText(text: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByText(text));
-}
+import { pressTab, pressText } from '../support/screen-actions';
 
 async function renderLicence(options?: Parameters<typeof renderApp>[0]) {
   const services = await renderApp(options);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressTab('Settings');
   await pressText('Licence');
   return services;
 }
@@ -38,7 +35,7 @@ describe('Paywall', () => {
     billing.grantOnAnotherDevice();
     await screen.findByText('Purchases aren’t allowed');
 
-    fireEvent.press(screen.getByLabelText('Restore'));
+    await fireEventAsync.press(screen.getByLabelText('Restore'));
 
     expect(await screen.findByText('Pro is unlocked')).toBeOnTheScreen();
   });

@@ -1,13 +1,10 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { PADDING } from '@/domain/edit-tracker';
 import { SCANCODES } from '@/domain/scancodes';
 import { updateSettings } from '@/state/settings';
 import { storePinnedHost } from '../support/desktop-sessions';
 import { renderApp } from '../support/render-app';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../support/screen-actions';
 
 /** Opens a desktop from Quick Access on Home. */
 async function renderDesktop({ rdpGuideDismissed = true } = {}) {
@@ -43,8 +40,8 @@ describe('remote desktop', () => {
     const { connection } = await renderDesktop();
     await pressButton('Keyboard');
 
-    fireEvent.changeText(screen.getByLabelText('Remote desktop input'), `${PADDING}é`);
-    fireEvent.changeText(screen.getByLabelText('Remote desktop input'), PADDING);
+    await fireEventAsync.changeText(screen.getByLabelText('Remote desktop input'), `${PADDING}é`);
+    await fireEventAsync.changeText(screen.getByLabelText('Remote desktop input'), PADDING);
 
     expect(connection?.inputs).toEqual([
       { type: 'text', text: 'é' },
@@ -58,8 +55,14 @@ describe('remote desktop', () => {
     await pressButton('Keyboard');
     const longText = 'a'.repeat(3_000);
 
-    fireEvent.changeText(screen.getByLabelText('Remote desktop input'), `${PADDING}${longText}`);
-    fireEvent.changeText(screen.getByLabelText('Remote desktop input'), `${PADDING}${longText}b`);
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Remote desktop input'),
+      `${PADDING}${longText}`,
+    );
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Remote desktop input'),
+      `${PADDING}${longText}b`,
+    );
 
     expect(connection?.inputs).toEqual([
       { type: 'text', text: longText },

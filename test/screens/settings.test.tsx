@@ -1,15 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { setPasscode } from '@/state/lock/passcode';
 import { updateSettings } from '@/state/settings';
 import { renderApp } from '../support/render-app';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, pressTab } from '../support/screen-actions';
 
 async function openSettings(prepare?) {
   const services = await renderApp({ prepare });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressTab('Settings');
   await screen.findByLabelText('Search settings');
   return services;
 }
@@ -17,9 +14,16 @@ async function openSettings(prepare?) {
 describe('Settings', () => {
   it('outlines the row of a search result', async () => {
     await openSettings();
-    fireEvent.changeText(screen.getByLabelText('Search settings'), 'history');
+    await fireEventAsync.changeText(screen.getByLabelText('Search settings'), 'history');
     await pressButton(/^Scrollback/);
     expect(await screen.findByTestId('highlight:Scrollback')).toBeOnTheScreen();
+  });
+
+  it('gives system views the colour scheme of the theme', async () => {
+    const { systemAppearance } = await renderApp({
+      prepare: (context) => updateSettings(context, { uiThemeId: 'solarized-light' }),
+    });
+    expect(systemAppearance.colorScheme).toBe('light');
   });
 
   it('stops the font size at 24', async () => {
@@ -34,7 +38,7 @@ describe('Settings', () => {
     const services = await openSettings();
     await pressButton('Appearance');
     services.keyValueStore.isFailing = true;
-    fireEvent.press(screen.getByRole('switch', { name: 'Reduce mode' }));
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'Reduce mode' }));
     await screen.findByText(/^Couldn’t save this setting/);
     expect(screen.getByRole('switch', { name: 'Reduce mode' })).not.toBeChecked();
   });
@@ -45,8 +49,8 @@ describe('Settings', () => {
       return setPasscode(context, '135790');
     });
     await pressButton('Security');
-    fireEvent.press(screen.getByRole('switch', { name: 'App lock' }));
-    fireEvent.changeText(await screen.findByLabelText('Passcode'), '000000');
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'App lock' }));
+    await fireEventAsync.changeText(await screen.findByLabelText('Passcode'), '000000');
     await screen.findByText('Wrong passcode. Try again.');
     await pressButton('Close');
     expect(await screen.findByRole('switch', { name: 'App lock' })).toBeChecked();

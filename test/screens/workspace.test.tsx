@@ -1,10 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { renderApp } from '../support/render-app';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, pressTab } from '../support/screen-actions';
 
 /** Opens a terminal from Quick Access on Home. */
 async function renderTerminal(device: 'phone' | 'tablet' = 'phone') {
@@ -21,11 +19,21 @@ describe('workspace', () => {
   it('applies ctrl to the next character from the system keyboard only', async () => {
     await renderTerminal();
 
-    fireEvent.press(screen.getByRole('switch', { name: 'ctrl' }));
-    fireEvent.changeText(screen.getByLabelText('Terminal input'), 'c');
-    fireEvent.changeText(screen.getByLabelText('Terminal input'), 'c');
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'ctrl' }));
+    await fireEventAsync.changeText(screen.getByLabelText('Terminal input'), 'c');
+    await fireEventAsync.changeText(screen.getByLabelText('Terminal input'), 'c');
 
     expect(await screen.findByText(/\^C\s.*\$ c$/)).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard of the host search when a session covers it', async () => {
+    await renderApp({ prepare: (context) => storeTrustedHost(context, { id: 'web-01' }) });
+    await pressTab('Hosts');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton(/^web-01/);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('plays a haptic for a key of the key bar', async () => {
@@ -38,10 +46,10 @@ describe('workspace', () => {
 
   it('releases a modifier when a hardware keyboard hides the key bar', async () => {
     const { hardwareKeyboard } = await renderTerminal();
-    fireEvent.press(screen.getByRole('switch', { name: 'ctrl' }));
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'ctrl' }));
 
-    act(() => hardwareKeyboard.setConnected(true));
-    fireEvent.changeText(screen.getByLabelText('Terminal input'), 'x');
+    await act(async () => hardwareKeyboard.setConnected(true));
+    await fireEventAsync.changeText(screen.getByLabelText('Terminal input'), 'x');
 
     expect(await screen.findByText(/\$ x$/)).toBeOnTheScreen();
   });
@@ -71,7 +79,7 @@ describe('workspace', () => {
   it('shows the reason when the background time ends', async () => {
     const { appLifecycle, backgroundTime } = await renderTerminal();
 
-    act(() => {
+    await act(async () => {
       appLifecycle.setPhase('background');
       backgroundTime.expireTask();
       appLifecycle.setPhase('active');

@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import registerRequireContext from 'babel-plugin-require-context-hook/register';
@@ -8,6 +9,21 @@ Reflect.deleteProperty(globalThis, 'Buffer');
 registerRequireContext();
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+const consoleMessages: string[] = [];
+for (const methodName of ['error', 'warn'] as const) {
+  jest.spyOn(console, methodName).mockImplementation((...values) => {
+    consoleMessages.push(new Error(format(...values)).stack ?? '');
+  });
+}
+
+afterEach(() => {
+  jest.clearAllTimers();
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console.error or console.warn:\n${messages.join('\n\n')}`);
+  }
+});
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { isInForce, type PurchaseReport, type StorePurchase } from '@/domain/entitlement';
+import { grantsPro, type PurchaseReport, type StorePurchase } from '@/domain/entitlement';
 import { getPlan, PLANS, PRODUCT_IDS, type Plan, type Product } from '@/domain/products';
 import { BillingError, type Billing, type PurchaseResult, type StoreId } from '@/services/billing';
 
@@ -67,8 +67,8 @@ export class FakeBilling implements Billing {
     if (!plan) {
       throw new BillingError('productUnavailable', `productId ${productId} is not on sale`);
     }
-    if (this.purchases.some((owned) => owned.productId === productId && isInForce(owned))) {
-      throw new BillingError('alreadyOwned', `productId ${productId} is in force`);
+    if (this.purchases.some((owned) => owned.productId === productId && grantsPro(owned))) {
+      throw new BillingError('alreadyOwned', `productId ${productId} is already owned`);
     }
 
     const behavior = this.options.purchaseBehavior;
@@ -155,7 +155,7 @@ export class FakeBilling implements Billing {
   }
 
   refund(): void {
-    this.updatePurchases(isInForce, { status: 'revoked' });
+    this.updatePurchases(grantsPro, { status: 'revoked' });
   }
 
   private async contactStore(): Promise<void> {
@@ -187,7 +187,7 @@ export class FakeBilling implements Billing {
 
   private updateSubscriptions(changes: Partial<StorePurchase>): void {
     this.updatePurchases(
-      (purchase) => isInForce(purchase) && purchase.productId !== PRODUCT_IDS.lifetime,
+      (purchase) => grantsPro(purchase) && purchase.productId !== PRODUCT_IDS.lifetime,
       changes,
     );
   }

@@ -88,7 +88,7 @@ describe('deriveEntitlement', () => {
     expect(derivePartial(SUBSCRIBER, EXPIRED)).toBe(SUBSCRIBER);
   });
 
-  it('keeps Pro when the purchase in force fails verification', () => {
+  it('keeps Pro when the active purchase fails verification', () => {
     expect(deriveDefinitive(SUBSCRIBER, { ...ANNUAL, isVerified: false })).toBe(SUBSCRIBER);
   });
 
@@ -98,6 +98,18 @@ describe('deriveEntitlement', () => {
 
   it('keeps willRenew when a subscriber buys lifetime', () => {
     expect(derivePartial(SUBSCRIBER, LIFETIME).willRenew).toBe(true);
+  });
+
+  it('sets willRenew when a suspended subscription can resume beside lifetime', () => {
+    const suspended: StorePurchase = { ...ANNUAL, status: 'suspended' };
+
+    expect(deriveDefinitive(LIFETIME_OWNER, LIFETIME, suspended).willRenew).toBe(true);
+  });
+
+  it('keeps lastVerifiedAt when the offline cache repeats a lifetime licence', () => {
+    const previous = { ...LIFETIME_OWNER, lastVerifiedAt: PAST };
+
+    expect(derivePartial(previous, LIFETIME).lastVerifiedAt).toBe(PAST);
   });
 
   it('falls back to the subscription when lifetime is refunded', () => {

@@ -62,7 +62,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
 };
 
 /** Whether the store claims that `purchase` gives Pro, whatever its signature. */
-export function isInForce(purchase: StorePurchase): boolean {
+export function grantsPro(purchase: StorePurchase): boolean {
   return (
     getPlan(purchase.productId) !== null &&
     (purchase.status === 'active' || purchase.status === 'gracePeriod')
@@ -81,6 +81,11 @@ export function shouldFinishPurchase(purchase: StorePurchase): boolean {
 
 function isLifetime({ productId }: { productId: string | null }): boolean {
   return productId === PRODUCT_IDS.lifetime;
+}
+
+/** The store can still charge for a suspended subscription. */
+function isRenewing(purchase: StorePurchase): boolean {
+  return purchase.willRenew === true && (grantsPro(purchase) || purchase.status === 'suspended');
 }
 
 function sortByLatestExpiry(purchases: StorePurchase[]): StorePurchase[] {
@@ -107,7 +112,7 @@ function deriveLapse(previous: Entitlement, purchases: StorePurchase[]): Partial
 }
 
 /**
- * Decides the tier. A verified purchase in force grants Pro, and lifetime outranks a subscription.
+ * Decides the tier. Only a verified purchase grants Pro, and lifetime outranks a subscription.
  * Pro ends only on a definitive `report`; anything less returns `previous` unchanged.
  */
 export function deriveEntitlement(
@@ -118,20 +123,21 @@ export function deriveEntitlement(
   const verified = report.purchases.filter(
     (purchase) => purchase.isVerified && getPlan(purchase.productId) !== null,
   );
-  const granting = sortByLatestExpiry(verified.filter(isInForce));
-  const subscriptions = granting.filter((purchase) => !isLifetime(purchase));
+  const granting = sortByLatestExpiry(verified.filter(grantsPro));
   const isDefinitive =
     report.isDefinitive &&
-    !report.purchases.some((purchase) => isInForce(purchase) && !purchase.isVerified);
+    !report.purchases.some((purchase) => grantsPro(purchase) && !purchase.isVerified);
   const base = { ...FREE_ENTITLEMENT, lastVerifiedAt: now.toISOString() };
 
   if (granting.some(isLifetime)) {
-    const willRenew =
-      subscriptions.some((purchase) => purchase.willRenew) || (!isDefinitive && previous.willRenew);
+    if (!isDefinitive && previous.tier === 'pro' && isLifetime(previous)) {
+      return previous;
+    }
+    const willRenew = verified.some(isRenewing) || (!isDefinitive && previous.willRenew);
     return { ...base, tier: 'pro', productId: PRODUCT_IDS.lifetime, willRenew };
   }
 
-  const [subscription] = subscriptions;
+  const [subscription] = granting;
   if (subscription && (isDefinitive || previous.tier === 'free')) {
     return {
       ...base,

@@ -1,4 +1,4 @@
-import { isInForce } from '@/domain/entitlement';
+import { grantsPro } from '@/domain/entitlement';
 import { createCatalog, PRODUCT_IDS, type Catalog, type Plan } from '@/domain/products';
 import { BillingError, type BillingErrorCode } from '@/services/billing';
 import type { AppContext } from './app-context';
@@ -45,9 +45,9 @@ export async function restorePurchases(context: AppContext): Promise<StoreOutcom
     // `AppStore.sync` also reports a cancellation when offline. The query tells the two apart.
     const isSignedIn = await requestRestore(context);
     const { purchases, isDefinitive } = await syncEntitlement(context);
-    const inForce = purchases.filter(isInForce);
-    if (inForce.length > 0) {
-      const isRestored = inForce.some(({ isVerified }) => isVerified);
+    const proPurchases = purchases.filter(grantsPro);
+    if (proPurchases.length > 0) {
+      const isRestored = proPurchases.some(({ isVerified }) => isVerified);
       return isRestored && context.store.get(isProAtom) ? 'restored' : 'unverified';
     }
     if (purchases.some(({ status }) => status === 'pending')) {
@@ -74,7 +74,7 @@ export async function purchasePlan(context: AppContext, plan: Plan): Promise<Sto
     if (!result.purchase.isVerified) {
       return 'unverified';
     }
-    return isInForce(result.purchase) ? 'purchased' : 'unknown';
+    return grantsPro(result.purchase) ? 'purchased' : 'unknown';
   } catch (error) {
     const code = getErrorCode(error);
     if (code !== 'alreadyOwned') {

@@ -14,8 +14,8 @@ export function FakeTerminalPageView({ ref, onMessage }: TerminalPageViewProps):
   useImperativeHandle(ref, () => ({
     focus: () => undefined,
     raiseKeyboard: () => undefined,
-    postMessage(json) {
-      const message = parseAppMessage(json);
+    postMessage(messageText) {
+      const message = parseAppMessage(messageText);
       if (message?.type === 'output') {
         const text = new TextDecoder().decode(fromBase64(message.data));
         setOutput((previousOutput) => previousOutput + text);

@@ -1,4 +1,9 @@
-import { parsePageMessage } from './terminal-messages';
+import {
+  formatAppMessage,
+  parseAppMessage,
+  parsePageMessage,
+  type AppMessage,
+} from './terminal-messages';
 
 describe('parsePageMessage', () => {
   it('returns a valid message', () => {
@@ -19,5 +24,16 @@ describe('parsePageMessage', () => {
     { type: 'linkActivated', url: 'file:///notes.txt' },
   ])('returns null for %j', (message) => {
     expect(parsePageMessage(JSON.stringify(message))).toBeNull();
+  });
+});
+
+describe('parseAppMessage', () => {
+  it.each<AppMessage>([
+    { type: 'output', data: 'YWJj', isStale: false },
+    { type: 'output', data: 'YWJj', isStale: true },
+    { type: 'output', data: '', isStale: false },
+    { type: 'find', query: 'output:', step: 'first' },
+  ])('reverses formatAppMessage for %j', (message) => {
+    expect(parseAppMessage(formatAppMessage(message))).toEqual(message);
   });
 });

@@ -4,6 +4,8 @@ import { isNamedKey } from './key-encoding';
 import { PANE_SHORTCUTS, WORKSPACE_SHORTCUTS } from './terminal-shortcuts';
 
 const MAX_CELL_COUNT = 2_000;
+const OUTPUT_PREFIX = 'output:';
+const STALE_OUTPUT_PREFIX = 'staleOutput:';
 
 /** Find highlights and counts at most this many matches. */
 export const MAX_FIND_MATCHES = 1_000;
@@ -138,7 +140,24 @@ export function parsePageMessage(json: string): PageMessage | null {
   return pageMessageSchema.safeParse(parseJson(json)).data ?? null;
 }
 
-/** Returns null unless `json` is a valid message from the app to the page. */
-export function parseAppMessage(json: string): AppMessage | null {
-  return appMessageSchema.safeParse(parseJson(json)).data ?? null;
+/**
+ * Formats a message from the app to the page as JSON, except `output`, which is a prefix and its
+ * `data`: base64 needs no escaping, and JSON would scan all of it on each side.
+ */
+export function formatAppMessage(message: AppMessage): string {
+  if (message.type === 'output') {
+    return (message.isStale ? STALE_OUTPUT_PREFIX : OUTPUT_PREFIX) + message.data;
+  }
+  return JSON.stringify(message);
+}
+
+/** The inverse of `formatAppMessage`. Returns null unless `text` is a valid message. */
+export function parseAppMessage(text: string): AppMessage | null {
+  if (text.startsWith(OUTPUT_PREFIX)) {
+    return { type: 'output', data: text.slice(OUTPUT_PREFIX.length), isStale: false };
+  }
+  if (text.startsWith(STALE_OUTPUT_PREFIX)) {
+    return { type: 'output', data: text.slice(STALE_OUTPUT_PREFIX.length), isStale: true };
+  }
+  return appMessageSchema.safeParse(parseJson(text)).data ?? null;
 }

@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { parsePageMessage, type PageMessage, type PageOptions } from '@/domain/terminal-messages';
+import {
+  formatAppMessage,
+  parsePageMessage,
+  type PageMessage,
+  type PageOptions,
+} from '@/domain/terminal-messages';
 import type { TerminalPageHandle, TerminalPageViewProps } from '@/services/terminal-page-view';
 import { attachPage, detachPage, handlePageMessage } from '@/sessions/terminal/page-connection';
 import { postToPage } from '@/sessions/terminal/terminal-state';
@@ -51,7 +56,7 @@ export function useTerminalPage(
   // This effect precedes the next, so that the page has its size and scrollback before any output.
   useEffect(() => {
     if (pageId !== null) {
-      handleRef.current?.postMessage(JSON.stringify({ type: 'configure', options }));
+      handleRef.current?.postMessage(formatAppMessage({ type: 'configure', options }));
     }
   }, [pageId, options]);
 

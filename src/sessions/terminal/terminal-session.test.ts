@@ -1,5 +1,5 @@
 import type { Host } from '@/domain/host';
-import type { PageMessage } from '@/domain/terminal-messages';
+import { parseAppMessage, type PageMessage } from '@/domain/terminal-messages';
 import { getSession } from '@/sessions/connection/session-atoms';
 import { connectSession, removeSession } from '@/sessions/connection/session-lifecycle';
 import { lockApp } from '@/state/lock/inactivity';
@@ -65,7 +65,7 @@ describe('a terminal session', () => {
 
     await jest.advanceTimersByTimeAsync(1);
 
-    expect(JSON.parse(page.postMessage.mock.calls[0][0])).toMatchObject({
+    expect(parseAppMessage(page.postMessage.mock.calls[0][0])).toMatchObject({
       data: btoa('Authorised\r\nuse only\r\n'),
     });
   });

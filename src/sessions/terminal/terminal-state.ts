@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 import type { InputModes } from '@/domain/key-encoding';
 import {
+  formatAppMessage,
   PRIVATE_MODES,
   type AppMessage,
   type FindResult,
@@ -111,5 +112,5 @@ export function getInputModes({ privateModes }: Terminal): InputModes {
 
 /** Does nothing while the session has no ready page. */
 export function postToPage(context: AppContext, sessionId: string, message: AppMessage): void {
-  getTerminal(context, sessionId)?.page?.postMessage(JSON.stringify(message));
+  getTerminal(context, sessionId)?.page?.postMessage(formatAppMessage(message));
 }

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { FONT_SIZE_RANGE } from '@/domain/settings';
 import {
+  formatAppMessage,
   parsePageMessage,
   type AppMessage,
   type PageMessage,
@@ -63,7 +64,7 @@ export class TerminalPageHarness {
     await this.post({ type: 'setState', isActive: true, isOpen: true });
     await this.post({ type: 'showKeyboard' });
     attachPage(this.context, SESSION_ID, {
-      postMessage: (json) => void this.postJson(json),
+      postMessage: (text) => void this.postText(text),
       focus: () => undefined,
       raiseKeyboard: () => undefined,
     });
@@ -75,7 +76,7 @@ export class TerminalPageHarness {
   }
 
   post(message: AppMessage): Promise<void> {
-    return this.postJson(JSON.stringify(message));
+    return this.postText(formatAppMessage(message));
   }
 
   /** Resolves when the page has parsed `output` and drawn a frame. */
@@ -123,10 +124,10 @@ export class TerminalPageHarness {
   }
 
   /** Dispatches the event as react-native-webview does on Android. */
-  private async postJson(json: string): Promise<void> {
+  private async postText(text: string): Promise<void> {
     await this.page.evaluate((data) => {
       document.dispatchEvent(new MessageEvent('message', { data }));
-    }, json);
+    }, text);
   }
 }
 

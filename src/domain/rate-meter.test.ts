@@ -5,6 +5,12 @@ it('has no rate until the samples span enough time', () => {
   meter.addSample(0, 0);
 
   expect(meter.addSample(50, 1_000_000)).toBeNull();
+});
+
+it('returns bytes per second', () => {
+  const meter = new RateMeter();
+  meter.addSample(0, 0);
+
   expect(meter.addSample(500, 1_000_000)).toBe(2_000_000);
 });
 

@@ -78,11 +78,18 @@ describe('setSplitRatio', () => {
   });
 });
 
+describe('listSessionIds', () => {
+  it('lists left before right and top before bottom', () => {
+    const fourPanes = insertPane(threePanes, 'a', 'horizontal', 'd');
+
+    expect(listSessionIds(fourPanes)).toEqual(['a', 'd', 'b', 'c']);
+  });
+});
+
 describe('canSplit', () => {
   it('allows a fourth pane and no fifth', () => {
     const fourPanes = insertPane(threePanes, 'a', 'horizontal', 'd');
 
-    expect(listSessionIds(fourPanes)).toEqual(['a', 'd', 'b', 'c']);
     expect([canSplit(threePanes), canSplit(fourPanes)]).toEqual([true, false]);
   });
 });

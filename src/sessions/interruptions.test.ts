@@ -47,11 +47,17 @@ describe('background time', () => {
     expect(getCloseReason()).toBe('backgroundTimeEnded');
   });
 
-  it('keeps sessions and ends the task when the app returns in time', () => {
+  it('keeps sessions when the app returns in time', () => {
     context.services.appLifecycle.setPhase('background');
     context.services.appLifecycle.setPhase('active');
 
     expect(getCloseReason()).toBeUndefined();
+  });
+
+  it('ends the task when the app returns', () => {
+    context.services.appLifecycle.setPhase('background');
+    context.services.appLifecycle.setPhase('active');
+
     expect(context.services.backgroundTime.isTaskRunning).toBe(false);
   });
 

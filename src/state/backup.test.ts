@@ -71,7 +71,7 @@ describe('exportBackup', () => {
 });
 
 describe('importBackup', () => {
-  test('restores duplicate hosts, equally named folders and a missing jump host', async () => {
+  test('restores an export exactly, including repeated names and a missing jump host', async () => {
     const context = await createProContext();
     const folders = ['first', 'second'].map((id) => createTestFolder({ id, name: 'Lab' }));
     const hosts = [

@@ -1,45 +1,18 @@
 import { execFileSync } from 'node:child_process';
-import { chmodSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { getFingerprint } from '@/domain/public-key';
 import { readKeySource } from '@/features/keys/read-key-source';
 import { importKey } from '@/state/keys';
 import { loadEngine } from '../../dev/engine-host/load-engine';
 import { createKeyTool } from '../../modules/remote-engine/src/key-tool';
 import { createTestContext } from '../support/test-context';
+import { readFingerprint, readPublicKey, runSshKeygen } from './support/ssh-keygen';
 
 const PASSPHRASE = 'pässword with spaces';
 
-interface KeyFile {
-  text: string;
-  publicKeyLine: string;
-  expectedFingerprint: string;
-}
-
 const keyTool = createKeyTool(loadEngine());
-const keyDirectory = mkdtempSync(path.join(tmpdir(), 'fairlead-keys-'));
 
-afterAll(() => rmSync(keyDirectory, { recursive: true }));
-
-function runCommand(command: string, commandArguments: string[], input?: string): string {
-  return execFileSync(command, commandArguments, { input, encoding: 'utf8', stdio: 'pipe' });
-}
-
-function createKeyPath(): string {
-  return path.join(mkdtempSync(path.join(keyDirectory, 'key-')), 'id');
-}
-
-function readKeyFile(keyPath: string, passphrase: string): KeyFile {
-  const publicKeyLine = runCommand('ssh-keygen', ['-y', '-P', passphrase, '-f', keyPath]);
-  const [, fingerprint = ''] = runCommand('ssh-keygen', ['-lf', '-'], publicKeyLine).split(' ');
-  return { text: readFileSync(keyPath, 'utf8'), publicKeyLine, expectedFingerprint: fingerprint };
-}
-
-function createSshKeygenKey(options: string, passphrase = ''): KeyFile {
-  const keyPath = createKeyPath();
-  runCommand('ssh-keygen', [...options.split(' '), '-N', passphrase, '-f', keyPath]);
-  return readKeyFile(keyPath, passphrase);
+function runOpenSsl(commandArguments: string[], input?: string): string {
+  return execFileSync('openssl', commandArguments, { input, encoding: 'utf8', stdio: 'pipe' });
 }
 
 /** Follows the import sheet's steps. Returns the stored key's fingerprint, or the problem. */
@@ -79,18 +52,18 @@ const TEXT_VARIANTS: [string, (text: string) => string | Buffer][] = [
 ];
 
 describe.each(KEY_OPTIONS)('a key from ssh-keygen %s', (options) => {
-  const plainKey = createSshKeygenKey(options);
-  const encryptedKey = createSshKeygenKey(options, PASSPHRASE);
+  const plainKey = runSshKeygen(options);
+  const encryptedKey = runSshKeygen(options, PASSPHRASE);
 
   it.each(TEXT_VARIANTS)('imports %s', async (_variant, transformText) => {
-    expect(await importFile(transformText(plainKey.text))).toEqual({
-      fingerprint: plainKey.expectedFingerprint,
+    expect(await importFile(transformText(plainKey.privateKey))).toEqual({
+      fingerprint: readFingerprint(plainKey.publicKey),
     });
   });
 
   it.each(TEXT_VARIANTS)('imports encrypted and %s', async (_variant, transformText) => {
-    expect(await importFile(transformText(encryptedKey.text), PASSPHRASE)).toEqual({
-      fingerprint: encryptedKey.expectedFingerprint,
+    expect(await importFile(transformText(encryptedKey.privateKey), PASSPHRASE)).toEqual({
+      fingerprint: readFingerprint(encryptedKey.publicKey),
     });
   });
 
@@ -98,7 +71,7 @@ describe.each(KEY_OPTIONS)('a key from ssh-keygen %s', (options) => {
     ['passphraseRequired', null],
     ['wrongPassphrase', 'wrong'],
   ])('gives %s for the passphrase %j and stores nothing', async (problem, passphrase) => {
-    expect(await importFile(encryptedKey.text, passphrase)).toEqual({
+    expect(await importFile(encryptedKey.privateKey, passphrase)).toEqual({
       problem,
       keychainItemCount: 0,
     });
@@ -107,12 +80,9 @@ describe.each(KEY_OPTIONS)('a key from ssh-keygen %s', (options) => {
 
 describe('a key from openssl', () => {
   it('imports with the EC PARAMETERS block before it', async () => {
-    const keyPath = createKeyPath();
-    runCommand('openssl', ['ecparam', '-genkey', '-name', 'prime256v1', '-out', keyPath]);
-    chmodSync(keyPath, 0o600);
-    const { text, expectedFingerprint } = readKeyFile(keyPath, '');
+    const text = runOpenSsl(['ecparam', '-genkey', '-name', 'prime256v1']);
 
-    expect(await importFile(text)).toEqual({ fingerprint: expectedFingerprint });
+    expect(await importFile(text)).toEqual({ fingerprint: readFingerprint(readPublicKey(text)) });
   });
 
   it.each([
@@ -120,29 +90,28 @@ describe('a key from openssl', () => {
     ['encrypted', ['-aes256', '-passout', `pass:${PASSPHRASE}`], PASSPHRASE],
   ])('imports as %s Ed25519 PKCS#8', async (_description, cipherOptions, passphrase) => {
     // ssh-keygen cannot read this format before OpenSSH 9.6, so it gets the public key instead.
-    const plainText = runCommand('openssl', ['genpkey', '-algorithm', 'ed25519']);
-    const publicKeyPem = runCommand('openssl', ['pkey', '-pubout'], plainText);
+    const plainText = runOpenSsl(['genpkey', '-algorithm', 'ed25519']);
+    const publicKeyPem = runOpenSsl(['pkey', '-pubout'], plainText);
     const point = Buffer.from(publicKeyPem.split('\n')[1] ?? '', 'base64').subarray(-32);
     const blob = Buffer.concat([Buffer.from('\0\0\0\x0bssh-ed25519\0\0\0\x20'), point]);
-    const publicKeyLine = `ssh-ed25519 ${blob.toString('base64')}`;
-    const [, fingerprint] = runCommand('ssh-keygen', ['-lf', '-'], publicKeyLine).split(' ');
-    const text = runCommand('openssl', ['pkey', ...cipherOptions], plainText);
+    const fingerprint = readFingerprint(`ssh-ed25519 ${blob.toString('base64')}`);
+    const text = runOpenSsl(['pkey', ...cipherOptions], plainText);
 
     expect(await importFile(text, passphrase)).toEqual({ fingerprint });
   });
 });
 
 describe('a file that cannot be imported', () => {
-  const { text, publicKeyLine } = createSshKeygenKey('-t ed25519');
-  const chachaKey = createSshKeygenKey('-t ed25519 -Z chacha20-poly1305@openssh.com', PASSPHRASE);
+  const { privateKey: text, publicKey } = runSshKeygen('-t ed25519');
+  const chachaKey = runSshKeygen('-t ed25519 -Z chacha20-poly1305@openssh.com', PASSPHRASE);
 
   it.each([
-    ['publicKey', publicKeyLine],
+    ['publicKey', publicKey],
     ['puttyKey', 'PuTTY-User-Key-File-3: ssh-ed25519\r\nEncryption: none\r\nPublic-Lines: 2\r\n'],
     ['tooLarge', text.padEnd(64 * 1024 + 1, '\n')],
     ['truncated', text.slice(0, 200)],
     ['malformed', text.replace(/\n.*\n(.*\n-----END)/, '\n$1')],
-    ['unsupportedCipher', chachaKey.text],
+    ['unsupportedCipher', chachaKey.privateKey],
     ['notAKey', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0xff])],
   ])('gives %s and stores nothing', async (problem, content) => {
     expect(await importFile(content, PASSPHRASE)).toEqual({ problem, keychainItemCount: 0 });

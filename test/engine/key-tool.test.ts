@@ -14,14 +14,19 @@ describe('generateKey', () => {
   it.each([
     ['ed25519', 256],
     ['rsa', 4096],
-  ] as const)('returns an %s key of %i bits that signs in to OpenSSH', async (type, bitCount) => {
-    const { privateKey, ...publicKeyInfo } = await keyTool.generateKey(type);
-    expect(publicKeyInfo).toMatchObject({ type, bitCount });
-    expect(readBitCount(publicKeyInfo.publicKey)).toBe(bitCount);
+  ] as const)('returns an %s key of %i bits', async (type, bitCount) => {
+    const key = await keyTool.generateKey(type);
 
-    const server = await startSshServer({ authorizedKeys: [publicKeyInfo.publicKey] });
+    expect(key).toMatchObject({ type, bitCount });
+    expect(readBitCount(key.publicKey)).toBe(bitCount);
+  });
+
+  it.each(['ed25519', 'rsa'] as const)('returns an %s key that OpenSSH accepts', async (type) => {
+    const { privateKey, publicKey } = await keyTool.generateKey(type);
+    const server = await startSshServer({ authorizedKeys: [publicKey] });
     const connection = await connectTo(server);
     const credential = { method: 'key', privateKey, passphrase: null } as const;
+
     expect((await connection.authenticate(server.username, credential)).isAuthenticated).toBe(true);
   });
 

@@ -72,17 +72,23 @@ describe.each([
     return { ...live, failed };
   }
 
-  it('says so, keeps the old file, and goes on after a reconnect', async () => {
-    const { context, sftp, failed, getDestinationPath } = await dropLinkDuringTransfer();
+  it('fails the transfer and keeps the old file', async () => {
+    const { failed, getDestinationPath } = await dropLinkDuringTransfer();
 
-    connectSession(context, sftp.id);
-
-    expect(getStates(await sftp.waitForIdleQueue())).toEqual({ large: 'failed', next: 'done' });
     expect(failed.errorText).toBe(errorText);
     expect(readText(getDestinationPath('large'))).toBe('old');
   });
 
-  it('starts over on retry and leaves no partial file', async () => {
+  it('runs the queued transfers after a reconnect', async () => {
+    const { context, sftp, getDestinationPath } = await dropLinkDuringTransfer();
+
+    connectSession(context, sftp.id);
+
+    expect(getStates(await sftp.waitForIdleQueue())).toEqual({ large: 'failed', next: 'done' });
+    expect(readText(getDestinationPath('large'))).toBe('old');
+  });
+
+  it('restarts on retry and leaves no partial file', async () => {
     const { context, sftp, getDestinationPath, listDestination } = await dropLinkDuringTransfer();
     expect(listDestination()).toContainEqual(expect.stringMatching(/large.*\.part$/));
 
@@ -96,16 +102,19 @@ describe.each([
   });
 });
 
-it.each(['down', 'up'] as const)('cancels a transfer %s without a trace', async (direction) => {
-  const live = await startReplacement(direction, SLOW_SINGLE_CHANNEL);
+it.each(['down', 'up'] as const)(
+  'leaves the destination unchanged when a transfer %s is cancelled',
+  async (direction) => {
+    const live = await startReplacement(direction, SLOW_SINGLE_CHANNEL);
 
-  cancelTransfer(live.context, live.sftp.id, (await live.sftp.waitForProgress()).id);
+    cancelTransfer(live.context, live.sftp.id, (await live.sftp.waitForProgress()).id);
 
-  const transfers = await live.sftp.waitForIdleQueue();
-  expect(getStates(transfers)).toEqual({ large: 'cancelled', next: 'done' });
-  expect(readText(live.getDestinationPath('large'))).toBe('old');
-  expect(live.listDestination()).toEqual(['large', 'next']);
-});
+    const transfers = await live.sftp.waitForIdleQueue();
+    expect(getStates(transfers)).toEqual({ large: 'cancelled', next: 'done' });
+    expect(readText(live.getDestinationPath('large'))).toBe('old');
+    expect(live.listDestination()).toEqual(['large', 'next']);
+  },
+);
 
 it('reports a full device, and keeps the old file and the partial one', async () => {
   const live = await startReplacement('down', { configLines: ['MaxSessions 1'] }, () =>

@@ -181,7 +181,7 @@ it('uploads to a server that forbids renames', async () => {
   expect(readdirSync(sftp.remoteDirectory)).toEqual(['file']);
 });
 
-describe.each(['down', 'up'] as const)('during a transfer %s a slow link', (direction) => {
+describe.each(['down', 'up'] as const)('during a transfer %s on a slow link', (direction) => {
   async function startSlowTransfer(): Promise<LiveSftp> {
     const live = await openLiveSftp({
       configLines: ['MaxSessions 1'],

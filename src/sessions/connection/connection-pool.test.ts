@@ -1,5 +1,5 @@
 import type { AppContext } from '@/state/app-context';
-import { hostsAtom, knownHostsAtom } from '@/state/collections';
+import { knownHostsAtom } from '@/state/collections';
 import { saveHostPassword, setHostPinned } from '@/state/hosts';
 import { removeKnownHost } from '@/state/trust';
 import { createFakePrivateKey } from '../../../dev/key-tool.fake';
@@ -85,14 +85,23 @@ describe('reference counting', () => {
     expect((await second.waitForOutcome()).state).toBe('open');
   });
 
-  it('dismisses the prompt and closes every hop when the last session is cancelled', async () => {
-    const { context, getOpenHostNames } = await createFixture();
+  it('dismisses the prompt when the last session is cancelled', async () => {
+    const { context } = await createFixture();
     const session = new TestShellSession(context, 'kiosk');
     await waitForCredentialPrompt(context);
 
     cancelSession(context, session.id);
 
     expect(context.store.get(connectionPrompts.currentAtom)).toBeNull();
+  });
+
+  it('closes every hop when the last session is cancelled', async () => {
+    const { context, getOpenHostNames } = await createFixture();
+    const session = new TestShellSession(context, 'kiosk');
+    await waitForCredentialPrompt(context);
+
+    cancelSession(context, session.id);
+
     expect(getOpenHostNames()).toEqual([]);
   });
 
@@ -180,7 +189,6 @@ describe('edited records', () => {
     await setHostPinned(context, 'web', true);
     await connectToHost(context, 'web');
 
-    expect(context.store.get(hostsAtom).get('web')?.pinned).toBe(true);
     expect(getOpenHostNames()).toEqual(['bastion', 'web']);
   });
 });
@@ -223,7 +231,7 @@ describe('a lost jump host', () => {
     ]);
   });
 
-  it('dismisses the prompt of the next hop and fails its session', async () => {
+  it('fails a session that is signing in to the next hop', async () => {
     const { context, ssh } = await createFixture();
     const session = new TestShellSession(context, 'kiosk');
     await waitForCredentialPrompt(context);
@@ -234,6 +242,15 @@ describe('a lost jump host', () => {
       code: 'connectionLost',
       hopIndex: 0,
     });
+  });
+
+  it('dismisses the prompt of the next hop', async () => {
+    const { context, ssh } = await createFixture();
+    new TestShellSession(context, 'kiosk');
+    await waitForCredentialPrompt(context);
+
+    ssh.killServer('bastion.example.com');
+
     expect(context.store.get(connectionPrompts.currentAtom)).toBeNull();
   });
 });

@@ -189,13 +189,20 @@ describe('a driver', () => {
     return { context, ssh, id, attempt, dispose };
   }
 
-  it('can lease the last jump host and report its own hop', async () => {
-    const { context, ssh, id, attempt } = await startPendingSession('bastion', 'pc');
+  it('can lease the last jump host without connecting its own hop', async () => {
+    const { ssh, attempt } = await startPendingSession('bastion', 'pc');
 
     const connection = await attempt.leaseJumpConnection();
-    attempt.reportProgress('verifying');
 
     expect(ssh.connections).toEqual([connection]);
+  });
+
+  it('can report the step of its own hop', async () => {
+    const { context, id, attempt } = await startPendingSession('bastion', 'pc');
+    await attempt.leaseJumpConnection();
+
+    attempt.reportProgress('verifying');
+
     expect(getSession(context, id)).toMatchObject({
       state: 'verifying',
       hops: [{ step: 'ready' }, { step: 'verifying' }],

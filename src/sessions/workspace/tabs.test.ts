@@ -28,10 +28,15 @@ function getTitles(): string[] {
 }
 
 describe('openHost', () => {
-  it("opens a tab of the host's protocol and brings the workspace to the front", () => {
+  it("opens a tab of the host's protocol", () => {
     const tab = openTab(context, 'web');
 
     expect(getSession(context, tab.activeSessionId)).toMatchObject({ hostId: 'web', kind: 'ssh' });
+  });
+
+  it('brings the workspace to the front', () => {
+    openTab(context, 'web');
+
     expect(context.store.get(isWorkspaceInFrontAtom)).toBe(true);
   });
 

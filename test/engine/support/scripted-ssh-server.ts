@@ -12,7 +12,7 @@ import { connectTo } from './ssh-connections';
 /** Starts a TCP server that stops after the current test. */
 export async function startTcpServer(onSocket: (socket: Socket) => void): Promise<Endpoint> {
   const server = createServer((socket) => {
-    // A client that gives up resets the connection.
+    // A client that cancels resets the connection.
     socket.on('error', () => {});
     stopAfterTest(() => void socket.destroy());
     onSocket(socket);

@@ -33,10 +33,26 @@ export function runSshKeygen(
   });
 }
 
-/** Returns the size that `ssh-keygen -l` prints for `publicKey`. */
-export function readBitCount(publicKey: string): number {
+/** Returns the fields that `ssh-keygen -l` prints for `publicKey`. */
+function describePublicKey(publicKey: string): string[] {
   return withKeyPath((keyPath) => {
     writeFileSync(keyPath, publicKey);
-    return parseInt(callSshKeygen(['-lf', keyPath]), 10);
+    return callSshKeygen(['-lf', keyPath]).split(' ');
+  });
+}
+
+export function readBitCount(publicKey: string): number {
+  return Number(describePublicKey(publicKey)[0]);
+}
+
+export function readFingerprint(publicKey: string): string | undefined {
+  return describePublicKey(publicKey)[1];
+}
+
+/** Returns the public key that `ssh-keygen -y` derives from an unencrypted `privateKey`. */
+export function readPublicKey(privateKey: string): string {
+  return withKeyPath((keyPath) => {
+    writeFileSync(keyPath, privateKey, { mode: 0o600 });
+    return callSshKeygen(['-yf', keyPath]);
   });
 }

@@ -3,8 +3,11 @@ import type { FileSide } from '@/domain/file-entry';
 import type { AppContext } from '@/state/app-context';
 import { getSession } from '../connection/session-atoms';
 
-/** Thousands of small transfers must not cause a listing each. */
-const MIN_NOTIFICATION_INTERVAL_MS = 1000;
+/**
+ * The interval doubles while changes continue: one download soon shows under its final name, and
+ * thousands of small transfers do not cause a listing each.
+ */
+const NOTIFICATION_INTERVAL_MS = { min: 125, max: 1000 };
 
 interface Subscription {
   key: string;
@@ -35,15 +38,19 @@ export function subscribeToDirectoryChanges(
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hasPendingChange = false;
+  let intervalMs = NOTIFICATION_INTERVAL_MS.min;
   const notify = (): void => {
     hasPendingChange = timer !== undefined;
     if (!hasPendingChange) {
       timer = setTimeout(() => {
         timer = undefined;
         if (hasPendingChange) {
+          intervalMs = Math.min(intervalMs * 2, NOTIFICATION_INTERVAL_MS.max);
           notify();
+        } else {
+          intervalMs = NOTIFICATION_INTERVAL_MS.min;
         }
-      }, MIN_NOTIFICATION_INTERVAL_MS);
+      }, intervalMs);
       listener();
     }
   };

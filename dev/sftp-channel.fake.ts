@@ -65,7 +65,10 @@ export class FakeSftpChannel extends FakeFileOperations implements SftpChannel {
   }
 
   protected override async startRequest(path: string): Promise<string> {
-    await Promise.resolve();
+    const { sftpDelayMs } = this.options.getConfig();
+    await (sftpDelayMs > 0
+      ? new Promise((resolve) => setTimeout(resolve, sftpDelayMs))
+      : Promise.resolve());
     this.assertOpen();
     return normalizePath(path.startsWith('/') ? path : joinPath(this.options.homeDirectory, path));
   }

@@ -31,6 +31,8 @@ export interface FakeServerConfig {
   maxSessions: number;
   hasSftp: boolean;
   hasPosixRename: boolean;
+  /** How long the server takes to answer each SFTP request. */
+  sftpDelayMs: number;
   transferBytesPerSecond: number;
 }
 
@@ -58,6 +60,7 @@ export const DEFAULT_SERVER_CONFIG: FakeServerConfig = {
   maxSessions: 10,
   hasSftp: true,
   hasPosixRename: true,
+  sftpDelayMs: 0,
   transferBytesPerSecond: 24_000_000,
 };
 

@@ -2,6 +2,7 @@ import type { FileEntry } from './file-entry';
 import {
   DEFAULT_SORT_ORDER,
   filterEntries,
+  findChildName,
   getNextSortOrder,
   listBreadcrumbs,
   sortEntries,
@@ -80,5 +81,17 @@ describe('listBreadcrumbs', () => {
     expect(listBreadcrumbs('/data/documents', '/data/documents/Backups')).toEqual([
       { name: 'Backups', path: '/data/documents/Backups' },
     ]);
+  });
+});
+
+describe('findChildName', () => {
+  it.each([
+    ['/', '/srv/app', 'srv'],
+    ['/srv', '/srv/app/logs', 'app'],
+    ['/srv', '/srv', null],
+    ['/', '/', null],
+    ['/srv', '/srv-old/app', null],
+  ])('returns the child of %s that leads to %s: %s', (ancestor, directory, expectedName) => {
+    expect(findChildName(ancestor, directory)).toBe(expectedName);
   });
 });

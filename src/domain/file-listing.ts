@@ -1,13 +1,22 @@
+import { z } from 'zod';
 import type { FileEntry } from './file-entry';
 import { joinPath } from './file-path';
 import { normalizeForSearch, sortByName } from './names';
 
-export type SortKey = 'name' | 'size' | 'modifiedAt';
+const sortOrderSchema = z.object({
+  key: z.enum(['name', 'size', 'modifiedAt']),
+  isDescending: z.boolean(),
+});
 
-export interface SortOrder {
-  key: SortKey;
-  isDescending: boolean;
-}
+export type SortOrder = z.infer<typeof sortOrderSchema>;
+export type SortKey = SortOrder['key'];
+
+export const listingOptionsSchema = z.object({
+  sortOrder: sortOrderSchema,
+  showsHidden: z.boolean(),
+});
+
+export type ListingOptions = z.infer<typeof listingOptionsSchema>;
 
 export const DEFAULT_SORT_ORDER: SortOrder = { key: 'name', isDescending: false };
 
@@ -66,4 +75,10 @@ export function listBreadcrumbs(rootDirectory: string, directory: string): Bread
     name,
     path: joinPath(rootDirectory, names.slice(0, index + 1).join('/')),
   }));
+}
+
+/** The name of the child of `ancestor` that is or contains `directory`, or null if there is none. */
+export function findChildName(ancestor: string, directory: string): string | null {
+  const isDescendant = directory.startsWith(joinPath(ancestor, ''));
+  return isDescendant ? (listBreadcrumbs(ancestor, directory)[0]?.name ?? null) : null;
 }

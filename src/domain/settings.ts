@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_SORT_ORDER, listingOptionsSchema } from './file-listing';
 
 export const FONT_SIZE_RANGE = { min: 9, max: 24 } as const;
 export const SCROLLBACK_RANGE = { min: 1_000, max: 50_000 } as const;
@@ -13,6 +14,8 @@ export const settingsSchema = z.object({
   scrollbackLines: z.number().int().min(SCROLLBACK_RANGE.min).max(SCROLLBACK_RANGE.max),
   optionAsMeta: z.boolean(),
   keepScreenAwake: z.boolean(),
+  localListingOptions: listingOptionsSchema,
+  remoteListingOptions: listingOptionsSchema,
   rdpPointerMode: z.enum(['touch', 'trackpad']),
   rdpGuideDismissed: z.boolean(),
 });
@@ -28,6 +31,8 @@ export function createDefaultSettings(colorScheme: 'dark' | 'light'): Settings {
     scrollbackLines: 10_000,
     optionAsMeta: false,
     keepScreenAwake: false,
+    localListingOptions: { sortOrder: DEFAULT_SORT_ORDER, showsHidden: false },
+    remoteListingOptions: { sortOrder: DEFAULT_SORT_ORDER, showsHidden: false },
     rdpPointerMode: 'touch',
     rdpGuideDismissed: false,
   };

@@ -8,6 +8,7 @@ import { storeTrustedHost } from '../support/fake-hosts';
 import { expect, test } from './support/fixtures';
 import {
   chooseFileAction,
+  choosePaneAction,
   connectSftp,
   dragRowOver,
   getDevicePane,
@@ -64,14 +65,14 @@ test.describe('against OpenSSH', () => {
     });
 
     for (const size of ['tablet-landscape', 'phone'] as const) {
-      test(`a drag onto a folder uploads into it (${size})`, async ({ page }) => {
+      test(`a drag onto a directory uploads into it (${size})`, async ({ page }) => {
         await page.setViewportSize(SCREEN_SIZES[size]);
         writeFileSync(path.join(documentsDirectory, 'site.tar'), FILE_BYTES);
         await connectSftp(page, 'web');
-        const folderRow = getFileRow(getServerPane(page), 'config');
-        await expect(folderRow).toBeVisible();
+        const directoryRow = getFileRow(getServerPane(page), 'config');
+        await expect(directoryRow).toBeVisible();
 
-        await dragRowOver(getFileRow(getDevicePane(page), 'site.tar'), folderRow);
+        await dragRowOver(getFileRow(getDevicePane(page), 'site.tar'), directoryRow);
         await page.mouse.up();
 
         await expect(page.getByText('1 done')).toBeVisible();
@@ -161,6 +162,80 @@ test.describe('on stand-ins', () => {
     await expect(page.getByRole('status', { name: 'Dragging' })).toHaveText('message-19999');
   });
 
+  /** Opens a directory of the 60 subdirectories `site-1` to `site-60`. */
+  async function openSitesDirectory(page: Page): Promise<Locator> {
+    await page.evaluate((address) => {
+      const tree = window.fairlead.services.ssh.getFileTree(address);
+      for (let index = 1; index <= 60; index += 1) {
+        tree.writeFile(`/srv/sites/site-${index}/index.html`, '');
+      }
+    }, ADDRESS);
+    const pane = getServerPane(page);
+    await goToPath(pane, '/srv/sites');
+    await expect(pane.getByText('60 items')).toBeVisible();
+    return pane;
+  }
+
+  test('a drag that rests below the list scrolls it to the last row', async ({ page }) => {
+    await chooseFileAction(getServerPane(page), 'notes.txt', 'Download');
+    const pane = await openSitesDirectory(page);
+
+    await dragRowOver(getFileRow(getDevicePane(page), 'notes.txt'), pane.getByText('60 items'));
+
+    await expect(getFileRow(pane, 'site-60')).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test('a move to the parent shows the directory that was left', async ({ page }) => {
+    const pane = await openSitesDirectory(page);
+    await goToPath(pane, 'site-45');
+
+    await pane.getByRole('button', { name: 'sites', exact: true }).click();
+
+    await expect(getFileRow(pane, 'site-45')).toBeInViewport();
+  });
+
+  test('hidden files stay shown after a restart', async ({ page }) => {
+    const pane = getServerPane(page);
+    await choosePaneAction(pane, 'Show hidden files');
+    await expect(getFileRow(pane, '.ssh')).toBeVisible();
+
+    await page.reload();
+    await connectSftp(page, 'web');
+
+    await expect(getFileRow(pane, '.ssh')).toBeVisible();
+  });
+
+  test('the sort order stays after a restart', async ({ page }) => {
+    const pane = getServerPane(page);
+    await choosePaneAction(pane, 'Sort by');
+    await page.getByRole('radio', { name: 'Size' }).click();
+
+    await page.reload();
+    await connectSftp(page, 'web');
+
+    await choosePaneAction(pane, 'Sort by');
+    await expect(page.getByRole('radio', { name: 'Size' })).toBeChecked();
+  });
+
+  test('Go to path shows its error beside the typed path', async ({ page }) => {
+    await choosePaneAction(getServerPane(page), 'Go to path');
+
+    await page.getByLabel('Path', { exact: true }).fill('/missing');
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(/wasn’t found/);
+  });
+
+  test('a server’s file cannot be deleted while the connection is closed', async ({ page }) => {
+    const row = getFileRow(getServerPane(page), 'notes.txt');
+    await expect(row).toBeVisible();
+    await page.evaluate(() => window.fairlead.services.ssh.dropNetwork());
+
+    await row.click();
+
+    await expect(page.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  });
+
   test('dragging a selected row downloads the whole selection', async ({ page }) => {
     const pane = getServerPane(page);
     await goToPath(pane, '/srv/app');
@@ -175,7 +250,7 @@ test.describe('on stand-ins', () => {
     await expect(getFileRow(getDevicePane(page), 'app.env')).toBeVisible();
   });
 
-  test('a long press that does not move shows the folder’s menu', async ({ page }) => {
+  test('a long press that does not move shows the directory’s menu', async ({ page }) => {
     await goToPath(getServerPane(page), '/srv/app');
     const row = getFileRow(getServerPane(page), 'logs');
 

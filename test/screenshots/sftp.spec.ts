@@ -131,6 +131,37 @@ test('empty, denied, filtered and disconnected', async ({ page }) => {
   await captureWithText(page, 'Connection closed', 'closed');
 });
 
+test('a slow directory', async ({ page }) => {
+  const { server } = await openAppDirectory(page);
+  await hideHostList(page);
+  await configureServer(page, { sftpDelayMs: 600_000 });
+  await getFileRow(server, 'logs').click();
+  await captureWithText(page, 'Loading…', 'loading');
+});
+
+test('sorting, a wrong path and a conflict in a batch', async ({ page }) => {
+  const { server } = await openAppDirectory(page);
+  await hideHostList(page);
+  await choosePaneAction(server, 'Sort by');
+  await captureWithText(page, 'A to Z', 'sort');
+  await pressSheetButton(page, 'Cancel');
+
+  await choosePaneAction(server, 'Go to path');
+  await page.getByLabel('Path', { exact: true }).fill('/srv/ap');
+  await page.keyboard.press('Enter');
+  await captureWithText(page, 'wasn’t found', 'path-error');
+  await pressSheetButton(page, 'Cancel');
+
+  await page.evaluate(() => {
+    const { tree, documentsDirectory } = window.fairlead.services.fileSystem;
+    tree.writeFile(`${documentsDirectory}/app.env`, 'PORT=8080');
+  });
+  await server.getByRole('button', { name: 'Select' }).click();
+  await server.getByRole('button', { name: 'All', exact: true }).click();
+  await server.getByRole('button', { name: 'Download' }).click();
+  await captureWithText(page, 'Apply to all', 'conflict-batch');
+});
+
 test('a server without SFTP', async ({ page }) => {
   await configureServer(page, { hasSftp: false });
   await connectSftp(page, 'web-01');

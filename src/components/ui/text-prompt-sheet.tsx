@@ -10,6 +10,8 @@ export interface TextRequest {
   subtitle?: string;
   label: string;
   initialValue?: string;
+  /** Shown until `initialValue` is edited. It does not prevent another submission. */
+  initialError?: string;
   placeholder?: string;
   confirmTitle: string;
   /** Returns the message that keeps the sheet open, or null when `text` is acceptable. */
@@ -21,6 +23,7 @@ export function TextPromptSheet({
   subtitle,
   label,
   initialValue = '',
+  initialError,
   placeholder,
   confirmTitle,
   getError,
@@ -29,6 +32,7 @@ export function TextPromptSheet({
   const [text, setText] = useState(initialValue);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const error = getError?.(text) ?? undefined;
+  const uneditedError = text === initialValue ? initialError : undefined;
 
   function submitText(): void {
     setHasSubmitted(true);
@@ -57,7 +61,7 @@ export function TextPromptSheet({
           label={label}
           placeholder={placeholder}
           value={text}
-          error={hasSubmitted ? error : undefined}
+          error={hasSubmitted ? error : uneditedError}
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={setText}

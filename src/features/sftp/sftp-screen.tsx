@@ -57,6 +57,8 @@ export function SftpScreen({ sessionId, isActive }: SftpScreenProps): ReactEleme
   const isStacked = width < SIDE_BY_SIDE_MIN_WIDTH && !isShort;
   // Unless the user has chosen, the connection's steps and the filter's keyboard get the space.
   const isRemoteCovered = !isOpen && !(session?.hasOpened && session.closeReason);
+  // Half of a short window cannot show the steps of the first connection.
+  const hasLocalPane = !isShort || session?.hasOpened === true;
   const filteredSide = [remote, local].find(({ query }) => query !== null)?.side;
   const shownSide = chosenSide ?? (isRemoteCovered ? 'remote' : (filteredSide ?? 'both'));
 
@@ -90,12 +92,14 @@ export function SftpScreen({ sessionId, isActive }: SftpScreenProps): ReactEleme
         className={mergeClasses('flex-1 gap-2', isStacked ? 'flex-col' : 'flex-row')}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        <FilePane
-          browser={local}
-          destination={remote}
-          drag={drag}
-          stacking={getStacking('local')}
-        />
+        {hasLocalPane && (
+          <FilePane
+            browser={local}
+            destination={remote}
+            drag={drag}
+            stacking={getStacking('local')}
+          />
+        )}
         <FilePane
           browser={remote}
           destination={local}

@@ -1,18 +1,20 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useRef, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, useRef, useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { EdgeFade } from '@/components/edge-fade';
 import { Text } from '@/components/ui/text';
 import { listBreadcrumbs } from '@/domain/file-listing';
-import { applyOpacity } from '@/theme/color';
 import { useTheme } from '@/theme/theme-context';
-import { DOCUMENTS_TITLE } from './pane-transfers';
+import { DOCUMENTS_TITLE } from './directory-title';
 import type { FileBrowser } from './use-file-browser';
+
+const LABEL_PADDING = 4;
 
 /** The path of a pane, scrolled so that the current directory shows. */
 export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement {
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const { rootDirectory } = browser.operations;
   const breadcrumbs = [
     { name: browser.title, path: rootDirectory },
@@ -22,7 +24,7 @@ export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement
   const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
-    <View className="flex-1">
+    <View className="ml-1 flex-1">
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -30,7 +32,9 @@ export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}
-        contentContainerClassName="items-center pl-1"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > LABEL_PADDING)}
+        contentContainerClassName="items-center"
       >
         {breadcrumbs.map(({ name, path }, index) => (
           <Fragment key={index}>
@@ -40,7 +44,8 @@ export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement
               disabled={browser.directory === null}
               hitSlop={6}
               onPress={() => browser.openDirectory(path)}
-              className="min-h-11 min-w-8 max-w-[220px] items-center justify-center px-1.5 active:opacity-60"
+              className="min-h-11 min-w-8 max-w-[220px] items-center justify-center active:opacity-60"
+              style={{ paddingHorizontal: LABEL_PADDING }}
             >
               <Text
                 numberOfLines={1}
@@ -54,17 +59,7 @@ export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement
           </Fragment>
         ))}
       </ScrollView>
-      <LinearGradient
-        colors={[colors.card, applyOpacity(colors.card, 0)]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.fade}
-      />
+      {isScrolled && <EdgeFade edge="left" color={colors.card} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Softens the edge where the start of a long path scrolls out of view.
-  fade: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 10, pointerEvents: 'none' },
-});

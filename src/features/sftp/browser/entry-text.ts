@@ -25,16 +25,22 @@ export function getEntriesTitle(entries: readonly FileEntry[]): string {
   return entries.length === 1 && entries[0] ? entries[0].name : formatCount(entries.length, 'item');
 }
 
-export function describeDeletion(
-  entries: readonly FileEntry[],
-  { side, title }: { side: FileSide; title: string },
-): string {
+interface PaneLocation {
+  side: FileSide;
+  title: string;
+}
+
+/** A pane's title as it reads within a sentence. */
+export function getLocationText({ side, title }: PaneLocation): string {
+  return side === 'local' ? title.replace(/^This/, 'this') : title;
+}
+
+export function describeDeletion(entries: readonly FileEntry[], location: PaneLocation): string {
   const hasType = (type: FileType): boolean => entries.some((entry) => entry.type === type);
-  const location = side === 'local' ? title.replace(/^This/, 'this') : title;
   return [
-    `${entries.length === 1 ? 'It is' : 'They are'} removed from ${location} for good.`,
-    hasType('directory') && 'Folders are deleted with everything in them.',
-    hasType('symlink') && 'What a link points to is kept.',
+    `${entries.length === 1 ? 'It' : 'They'} will be deleted from ${getLocationText(location)} for good.`,
+    hasType('directory') && 'Everything inside a folder goes with it.',
+    hasType('symlink') && 'The target of a link is kept.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -1,16 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { mergeClasses } from '@/components/ui/class-names';
-import { SearchField } from '@/components/ui/search-field';
 import { MAX_FONT_SCALE } from '@/components/ui/text';
 import { useLayout } from '@/components/ui/use-layout';
 import type { FileDrag } from '../drag/use-file-drag';
 import { ColumnHeader } from './column-header';
 import { computeColumns } from './columns';
 import { FileList } from './file-list';
-import { PaneFooter, SelectionBar } from './pane-footer';
+import { FilterBar } from './filter-bar';
+import { PaneFooter } from './pane-footer';
 import { PaneToolbar, type PaneStacking } from './pane-toolbar';
+import { SelectionBar } from './selection-bar';
 import type { FileBrowser } from './use-file-browser';
 import { useFileCommands } from './use-file-commands';
 import { useFileMenus } from './use-file-menus';
@@ -62,23 +62,7 @@ export function FilePane(props: FilePaneProps): ReactElement {
       />
       {!isCollapsed && (
         <>
-          {query !== null && (
-            <View className="flex-row items-center pb-1.5 pl-3 pr-0.5">
-              <SearchField
-                autoFocus={query === ''}
-                placeholder="Filter by name"
-                value={query}
-                onChangeText={browser.setQuery}
-                className="flex-1 bg-background"
-              />
-              <Button
-                title="Cancel"
-                variant="plain"
-                size="small"
-                onPress={() => browser.setQuery(null)}
-              />
-            </View>
-          )}
+          {query !== null && <FilterBar browser={browser} />}
           {columns.hasDetailColumns && !isShort && (
             <ColumnHeader
               columns={columns}

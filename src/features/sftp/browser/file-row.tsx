@@ -1,13 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { Checkmark } from '@/components/ui/checkmark';
 import { mergeClasses } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
 import type { FileEntry } from '@/domain/file-entry';
 import { formatSymbolicMode } from '@/domain/file-mode';
 import { formatByteCount, formatModifiedAt } from '@/domain/file-text';
-import { useTheme } from '@/theme/theme-context';
-import { DRAG_DELAY_MS } from '../drag/use-file-drag';
+import { DRAG_DELAY_MS } from '../drag/use-drag-gesture';
 import type { Columns } from './columns';
 import { describeEntry } from './entry-text';
 import { FileIcon } from './file-icon';
@@ -46,7 +45,7 @@ export function FileRow(props: FileRowProps): ReactElement {
       )}
       style={{ height: columns.rowHeight }}
     >
-      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+      {isSelected !== undefined && <Checkmark isChecked={isSelected} className="mr-3" />}
       <FileIcon name={name} type={type} />
       <View className="flex-1 pl-3">
         <Text
@@ -76,20 +75,6 @@ export function FileRow(props: FileRowProps): ReactElement {
         </>
       )}
     </Pressable>
-  );
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      className={mergeClasses(
-        'mr-3 h-[22px] w-[22px] items-center justify-center rounded-full border-[1.5px]',
-        isSelected ? 'border-primary bg-primary' : 'border-muted bg-transparent',
-      )}
-    >
-      {isSelected && <Check size={14} strokeWidth={3} color={colors.onPrimary} />}
-    </View>
   );
 }
 

@@ -14,27 +14,28 @@ import { getParentPath } from '@/domain/file-path';
 import { hasFileErrorCode } from '@/services/file-system';
 import { getFileErrorText } from '@/sessions/sftp/file-error-text';
 import { useAppContext } from '@/state/app-context';
+import type { Columns } from './columns';
+import { SkeletonRows } from './skeleton-rows';
 import type { FileBrowser } from './use-file-browser';
 
-const SKELETON_WIDTHS = ['42%', '58%', '34%', '50%'] as const;
-
 const EMPTY_MESSAGES = {
-  local: 'Downloads arrive here, and show in the Files app under Fairlead.',
+  local: 'Drag files here to download them. They also show in the Files app, under Fairlead.',
   remote: 'Drag files here to upload them.',
 };
 
 interface ListingStateProps {
   browser: FileBrowser;
-  /** A low pane has no space for the icon. */
-  isLow: boolean;
+  columns: Columns;
+  /** A short pane has no space for the icon. */
+  isShort: boolean;
 }
 
 /** What a pane shows instead of rows. */
-export function ListingState({ browser, isLow }: ListingStateProps): ReactElement {
+export function ListingState({ browser, columns, isShort }: ListingStateProps): ReactElement {
   const context = useAppContext();
   const { listing, query, operations } = browser;
   const renderState = (icon: IconComponent, title: string, message: string, action?: ReactNode) => (
-    <StateMessage icon={icon} title={title} message={message} isLow={isLow} action={action} />
+    <StateMessage icon={icon} title={title} message={message} isShort={isShort} action={action} />
   );
   const renderAction = (title: string, onPress: () => void): ReactElement => (
     <Button title={title} variant="tinted" size="small" onPress={onPress} />
@@ -42,7 +43,7 @@ export function ListingState({ browser, isLow }: ListingStateProps): ReactElemen
 
   if (!listing || listing.status === 'partial') {
     return browser.isAvailable ? (
-      <SkeletonRows />
+      <SkeletonRows columns={columns} />
     ) : (
       renderState(Unplug, 'Not connected', 'Reconnect to see this folder.')
     );
@@ -52,9 +53,7 @@ export function ListingState({ browser, isLow }: ListingStateProps): ReactElemen
     return renderState(
       isDenied ? FolderLock : FolderX,
       isDenied ? 'Permission denied' : 'Can’t open this folder',
-      isDenied
-        ? 'Your account isn’t allowed to see inside this folder.'
-        : getFileErrorText(context, listing.error),
+      isDenied ? 'Your account can’t read this folder.' : getFileErrorText(context, listing.error),
       <>
         {listing.directory !== operations.rootDirectory &&
           renderAction('Go up', () => browser.openDirectory(getParentPath(listing.directory)))}
@@ -79,12 +78,12 @@ interface StateMessageProps {
   title: string;
   message: string;
   action: ReactNode;
-  isLow: boolean;
+  isShort: boolean;
 }
 
-function StateMessage({ icon, title, message, action, isLow }: StateMessageProps): ReactElement {
+function StateMessage({ icon, title, message, action, isShort }: StateMessageProps): ReactElement {
   const buttons = action ? <View className="flex-row justify-center gap-2">{action}</View> : null;
-  return isLow ? (
+  return isShort ? (
     <View className="grow items-center justify-center gap-1 px-5 py-3">
       <Text role="heading" variant="label" className="text-center font-semibold">
         {title}
@@ -98,18 +97,5 @@ function StateMessage({ icon, title, message, action, isLow }: StateMessageProps
     <EmptyState icon={icon} title={title} message={message} className="grow">
       {buttons}
     </EmptyState>
-  );
-}
-
-function SkeletonRows(): ReactElement {
-  return (
-    <View accessible role="progressbar" aria-label="Loading">
-      {SKELETON_WIDTHS.map((width) => (
-        <View key={width} className="h-12 flex-row items-center gap-3 px-4">
-          <View className="h-5 w-5 rounded-md bg-muted/15" />
-          <View className="h-3 rounded-full bg-muted/15" style={{ width }} />
-        </View>
-      ))}
-    </View>
   );
 }

@@ -1,26 +1,16 @@
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import type { FileEntry } from '@/domain/file-entry';
-import { getBaseName, joinPath } from '@/domain/file-path';
+import { joinPath } from '@/domain/file-path';
 import { enqueueTransfers } from '@/sessions/sftp/transfers';
 import type { AppContext } from '@/state/app-context';
 import type { FileBrowser } from './use-file-browser';
-
-/** The name that the Files app gives the documents directory. */
-export const DOCUMENTS_TITLE = 'Fairlead';
 
 /** The transfer that starts on each side. */
 export const TRANSFER_ACTIONS = {
   local: { direction: 'up', title: 'Upload', icon: Upload },
   remote: { direction: 'down', title: 'Download', icon: Download },
 } as const;
-
-export function getDirectoryTitle({ side, title, directory, operations }: FileBrowser): string {
-  if (directory === null || directory === operations.rootDirectory) {
-    return side === 'local' ? DOCUMENTS_TITLE : title;
-  }
-  return getBaseName(directory);
-}
 
 /** Whether the pane shows a directory that could be listed. */
 export function hasReadableDirectory({ listing }: FileBrowser): boolean {

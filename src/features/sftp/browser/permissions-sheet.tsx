@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
-import { mergeClasses } from '@/components/ui/class-names';
+import { Checkmark } from '@/components/ui/checkmark';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -16,7 +15,6 @@ import {
   PERMISSION_BITS,
   PERMISSION_CLASSES,
 } from '@/domain/file-mode';
-import { useTheme } from '@/theme/theme-context';
 import { getEntriesTitle } from './entry-text';
 
 interface PermissionsSheetProps {
@@ -39,9 +37,19 @@ export function PermissionsSheet({ entries, onAnswer }: PermissionsSheetProps): 
   }
 
   return (
-    <Sheet title="Permissions" subtitle={getEntriesTitle(entries)} onClose={() => onAnswer(null)}>
+    <Sheet
+      title="Permissions"
+      subtitle={getEntriesTitle(entries)}
+      onClose={() => onAnswer(null)}
+      footer={
+        <ButtonRow>
+          <Button title="Cancel" variant="secondary" onPress={() => onAnswer(null)} />
+          <Button title="Save" onPress={submitMode} />
+        </ButtonRow>
+      }
+    >
       <Card>
-        <View aria-hidden className="flex-row py-2.5 pr-2">
+        <View aria-hidden className="flex-row py-2 pr-2">
           <View className="flex-1" />
           {Object.keys(PERMISSION_BITS).map((bitTitle) => (
             <Text key={bitTitle} variant="footnote" tone="muted" className="w-[22%] text-center">
@@ -84,14 +92,10 @@ export function PermissionsSheet({ entries, onAnswer }: PermissionsSheetProps): 
         />
       </Card>
       {entries.some(({ type }) => type === 'directory') && (
-        <Text variant="footnote" tone="muted" className="-mt-2 px-1">
+        <Text variant="footnote" tone="muted" className="-mt-1 px-1">
           Items inside a folder keep their own permissions.
         </Text>
       )}
-      <ButtonRow>
-        <Button title="Cancel" variant="secondary" onPress={() => onAnswer(null)} />
-        <Button title="Save" onPress={submitMode} />
-      </ButtonRow>
     </Sheet>
   );
 }
@@ -103,23 +107,15 @@ interface PermissionBoxProps {
 }
 
 function PermissionBox({ label, isChecked, onPress }: PermissionBoxProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      className="h-12 w-[22%] items-center justify-center active:opacity-70"
+      className="h-11 w-[22%] items-center justify-center active:opacity-70"
     >
-      <View
-        className={mergeClasses(
-          'h-6 w-6 items-center justify-center rounded-[7px] border-[1.5px]',
-          isChecked ? 'border-primary bg-primary' : 'border-muted bg-transparent',
-        )}
-      >
-        {isChecked && <Check size={16} strokeWidth={3} color={colors.onPrimary} />}
-      </View>
+      <Checkmark isChecked={isChecked} className="rounded-[7px]" />
     </Pressable>
   );
 }

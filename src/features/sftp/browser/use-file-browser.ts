@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import type { FileEntry } from '@/domain/file-entry';
 import {
-  DEFAULT_SORT_ORDER,
   filterEntries,
+  findChildName,
   getNextSortOrder,
   sortEntries,
   type SortKey,
@@ -13,6 +13,7 @@ import {
   type DirectoryListing,
   type ListingSource,
 } from './use-directory-listing';
+import { useListingOptions } from './use-listing-options';
 
 interface BrowserSource extends ListingSource {
   /** `This iPad`, or the host's name. */
@@ -23,6 +24,8 @@ interface BrowserSource extends ListingSource {
 export interface FileBrowser extends BrowserSource, DirectoryListing {
   /** Sorted and filtered. */
   visibleEntries: readonly FileEntry[];
+  /** After a move to an ancestor, the child that leads to the previous directory. */
+  exitedChildName: string | null;
   sortOrder: SortOrder;
   sortByKey: (key: SortKey) => void;
   showsHidden: boolean;
@@ -42,8 +45,8 @@ export interface FileBrowser extends BrowserSource, DirectoryListing {
 export function useFileBrowser(source: BrowserSource): FileBrowser {
   const directoryListing = useDirectoryListing(source);
   const entries = directoryListing.listing?.entries;
-  const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
-  const [showsHidden, setShowsHidden] = useState(false);
+  const [{ sortOrder, showsHidden }, updateOptions] = useListingOptions(source.side);
+  const [exitedChildName, setExitedChildName] = useState<string | null>(null);
   const [query, setQuery] = useState<string | null>(null);
   const [selectedNames, setSelectedNames] = useState<ReadonlySet<string> | null>(null);
 
@@ -63,13 +66,15 @@ export function useFileBrowser(source: BrowserSource): FileBrowser {
     openDirectory: (path) => {
       setQuery(null);
       setSelectedNames(null);
+      setExitedChildName(findChildName(path, directoryListing.directory ?? path));
       directoryListing.openDirectory(path);
     },
     visibleEntries,
+    exitedChildName,
     sortOrder,
-    sortByKey: (key) => setSortOrder(getNextSortOrder(sortOrder, key)),
+    sortByKey: (key) => updateOptions({ sortOrder: getNextSortOrder(sortOrder, key) }),
     showsHidden,
-    toggleHidden: () => setShowsHidden(!showsHidden),
+    toggleHidden: () => updateOptions({ showsHidden: !showsHidden }),
     query,
     setQuery,
     selectedNames,

@@ -10,8 +10,8 @@ import { hasFileErrorCode } from '@/services/file-system';
 import { addFromFiles } from '@/sessions/sftp/add-from-files';
 import { getFileErrorText } from '@/sessions/sftp/file-error-text';
 import { useAppContext } from '@/state/app-context';
+import { getDirectoryTitle } from './directory-title';
 import { describeDeletion, getEntriesTitle } from './entry-text';
-import { getDirectoryTitle } from './pane-transfers';
 import { PermissionsSheet } from './permissions-sheet';
 import type { FileBrowser } from './use-file-browser';
 
@@ -51,7 +51,7 @@ export function useFileCommands(browser: FileBrowser): FileCommands {
     }
   }
 
-  /** Reopens the sheet with the typed text when `submitText` rejects. */
+  /** Reopens the sheet with the typed text and the error when `submitText` rejects. */
   async function promptText(
     request: TextRequest,
     submitText: (text: string) => Promise<unknown>,
@@ -59,8 +59,8 @@ export function useFileCommands(browser: FileBrowser): FileCommands {
     const text = await dialogs.askText(request);
     if (text !== null) {
       await submitText(text).catch((error) => {
-        showError(error);
-        return promptText({ ...request, initialValue: text }, submitText);
+        const initialError = getFileErrorText(context, error);
+        return promptText({ ...request, initialValue: text, initialError }, submitText);
       });
     }
   }

@@ -21,13 +21,9 @@ import { joinDetails } from '@/domain/file-text';
 import { useAppContext } from '@/state/app-context';
 import { useShareFile } from '../use-share-file';
 import { SORT_TITLES } from './columns';
-import { describeEntry, getEntriesTitle } from './entry-text';
-import {
-  getDirectoryTitle,
-  hasReadableDirectory,
-  startPaneTransfer,
-  TRANSFER_ACTIONS,
-} from './pane-transfers';
+import { getDirectoryTitle } from './directory-title';
+import { describeEntry, getEntriesTitle, getLocationText } from './entry-text';
+import { hasReadableDirectory, startPaneTransfer, TRANSFER_ACTIONS } from './pane-transfers';
 import type { FileBrowser } from './use-file-browser';
 import type { FileCommands } from './use-file-commands';
 
@@ -77,7 +73,7 @@ export function useFileMenus(
   }
 
   function showDirectoryMenu(): void {
-    showActions(getDirectoryTitle(browser), browser.title, [
+    showActions(getDirectoryTitle(browser), `Folder on ${getLocationText(browser)}`, [
       {
         title: 'New folder',
         icon: FolderPlus,
@@ -110,6 +106,7 @@ export function useFileMenus(
   function showEntryMenu(entries: readonly FileEntry[], linkText?: string): void {
     const { title, icon } = TRANSFER_ACTIONS[browser.side];
     const entry = entries.length === 1 ? entries[0] : undefined;
+    const isConnected = browser.isAvailable && destination.isAvailable;
     const hasModes = browser.side === 'remote' && entries.every(({ type }) => type !== 'symlink');
     const details = entry
       ? joinDetails(
@@ -122,7 +119,10 @@ export function useFileMenus(
       {
         title,
         icon,
-        subtitle: `To ${getDirectoryTitle(destination)}`,
+        subtitle: joinDetails(
+          `To ${getDirectoryTitle(destination)}`,
+          !isConnected && 'Starts when you reconnect',
+        ),
         disabled: !hasReadableDirectory(destination),
         onSelect: () => startPaneTransfer(context, { source: browser, destination, entries }),
       },
@@ -140,11 +140,13 @@ export function useFileMenus(
       entry !== undefined && {
         title: 'Rename',
         icon: Pencil,
+        disabled: !browser.isAvailable,
         onSelect: () => commands.renameEntry(entry),
       },
       hasModes && {
         title: 'Permissions',
         icon: Shield,
+        disabled: !browser.isAvailable,
         onSelect: () => commands.changePermissions(entries),
       },
       { title: 'Copy path', icon: Copy, onSelect: () => commands.copyPaths(entries.map(getPath)) },
@@ -152,6 +154,7 @@ export function useFileMenus(
         title: 'Delete',
         icon: Trash,
         isDestructive: true,
+        disabled: !browser.isAvailable,
         onSelect: () => commands.deleteEntries(entries),
       },
     ]);

@@ -30,6 +30,28 @@ describe('DragGeometry', () => {
   ])('finds no row behind the %s of a scrolled list', (_part, y) => {
     expect(createGeometry(480).getRowIndex('remote', { x: 10, y })).toBe(-1);
   });
+
+  it.each([
+    ['up over the toolbar', 320, -1],
+    ['up at the top edge', 360, -1],
+    ['nowhere at the centre of the first row', 374, 0],
+    ['down at the bottom edge', 540, 1],
+  ])('scrolls %s', (_position, y, expectedDirection) => {
+    expect(createGeometry().getScrollDirection('remote', { x: 10, y })).toBe(expectedDirection);
+  });
+
+  it.each([
+    [-50, 0],
+    [5000, 800],
+  ])('limits a scroll to offset %d to the content', (offset, expectedOffset) => {
+    const geometry = createGeometry();
+    const scrollToOffset = jest.fn();
+    geometry.updatePane('remote', { contentHeight: 1000, scrollToOffset });
+
+    geometry.scrollList('remote', offset);
+
+    expect(scrollToOffset).toHaveBeenCalledWith(expectedOffset);
+  });
 });
 
 describe('findVisibleRowIndex', () => {

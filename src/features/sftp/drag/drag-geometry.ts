@@ -1,11 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { LayoutRectangle } from 'react-native';
 import type { FileSide } from '@/domain/file-entry';
+import { clampValue, type Point } from '@/domain/geometry';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+/** Half a row, so that a drag can rest on the centre of the first or last row. */
+const EDGE_ZONE_HEIGHT = 22;
+
+/** -1 scrolls towards the first row, 1 towards the last, and 0 not at all. */
+export type ScrollDirection = -1 | 0 | 1;
 
 interface PaneMetrics {
   /** Relative to the view that holds both panes. */
@@ -14,7 +16,9 @@ interface PaneMetrics {
   listTop: number;
   /** 0 while the pane is collapsed. */
   listHeight: number;
+  contentHeight: number;
   scrollOffset: number;
+  scrollToOffset: (offset: number) => void;
   /** Returns the index of the row at a distance from the top of the list's content, or -1. */
   findRowIndex: (contentY: number) => number;
 }
@@ -23,7 +27,9 @@ const UNMEASURED_PANE: PaneMetrics = {
   frame: { x: 0, y: 0, width: 0, height: 0 },
   listTop: 0,
   listHeight: 0,
+  contentHeight: 0,
   scrollOffset: 0,
+  scrollToOffset: () => undefined,
   findRowIndex: () => -1,
 };
 
@@ -33,6 +39,15 @@ const UNMEASURED_PANE: PaneMetrics = {
  */
 export class DragGeometry {
   private readonly panes = { local: UNMEASURED_PANE, remote: UNMEASURED_PANE };
+  private pointerPosition: Point = { x: 0, y: 0 };
+
+  getPointerPosition(): Point {
+    return this.pointerPosition;
+  }
+
+  setPointerPosition(point: Point): void {
+    this.pointerPosition = point;
+  }
 
   updatePane(side: FileSide, metrics: Partial<PaneMetrics>): void {
     this.panes[side] = { ...this.panes[side], ...metrics };
@@ -55,6 +70,28 @@ export class DragGeometry {
     const listY = point.y - frame.y - listTop;
     const isInList = this.isInPane(side, point) && listY >= 0 && listY < listHeight;
     return isInList ? findRowIndex(listY + scrollOffset) : -1;
+  }
+
+  /** The direction in which a drag at `point` scrolls the list: near its edges, or past them. */
+  getScrollDirection(side: FileSide, point: Point): ScrollDirection {
+    const { frame, listTop, listHeight } = this.panes[side];
+    const listY = point.y - frame.y - listTop;
+    if (listY < EDGE_ZONE_HEIGHT) {
+      return -1;
+    }
+    return listY > listHeight - EDGE_ZONE_HEIGHT ? 1 : 0;
+  }
+
+  getScrollOffset(side: FileSide): number {
+    return this.panes[side].scrollOffset;
+  }
+
+  /** Stops at the ends of the content. */
+  scrollList(side: FileSide, offset: number): void {
+    const { contentHeight, listHeight, scrollToOffset } = this.panes[side];
+    if (listHeight > 0 && contentHeight > listHeight) {
+      scrollToOffset(clampValue(offset, 0, contentHeight - listHeight));
+    }
   }
 }
 

@@ -6,9 +6,10 @@ import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/theme/theme-context';
 import { FLOATING_SHADOW } from '@/theme/tokens';
+import { getDirectoryTitle } from '../browser/directory-title';
 import { getEntriesTitle } from '../browser/entry-text';
 import { FileIcon } from '../browser/file-icon';
-import { getDirectoryTitle, TRANSFER_ACTIONS } from '../browser/pane-transfers';
+import { TRANSFER_ACTIONS } from '../browser/pane-transfers';
 import type { DragState, FileDrag } from './use-file-drag';
 
 /** The preview floats above the finger, which would otherwise hide it. */

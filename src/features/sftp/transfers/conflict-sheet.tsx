@@ -2,9 +2,7 @@ import Files from 'lucide-react-native/icons/files';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Row } from '@/components/ui/row';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { FileAttributes } from '@/domain/file-entry';
 import { getPartName } from '@/domain/file-name';
@@ -17,32 +15,40 @@ import type {
   TransferAnswer,
 } from '@/sessions/sftp/transfer-prompts';
 import { useServices } from '@/state/app-context';
-import { TILE_COLORS } from '@/theme/tokens';
+import { DOCUMENTS_TITLE } from '../browser/directory-title';
 import { describeContent } from '../browser/entry-text';
 import { FileIcon } from '../browser/file-icon';
-import { DOCUMENTS_TITLE } from '../browser/pane-transfers';
 import { useHostName } from '../use-host-name';
-import { TransferChoices, type TransferChoice } from './transfer-choices';
+import { TransferQuestionSheet, type TransferChoice } from './transfer-question-sheet';
 
 function isMerge({ source, existing }: ConflictRequest): boolean {
   return source.type === 'directory' && existing.type === 'directory';
 }
 
+function isNewerThan({ modifiedAt }: FileAttributes, other: FileAttributes): boolean {
+  // SFTP reports whole seconds.
+  return modifiedAt !== null && other.modifiedAt !== null && modifiedAt - other.modifiedAt >= 1000;
+}
+
 function getExplanation(request: ConflictRequest): string | null {
   if (request.isPartFile) {
-    return 'A download is written under this name until it is complete. Replace discards it.';
+    return 'It may be left from an unfinished download. Replace discards it and starts again.';
   }
   if (isMerge(request)) {
     return 'Merge adds to the existing folder, and asks before it replaces a file.';
   }
-  return request.canReplace ? null : 'They are different kinds of item, so it can’t be replaced.';
+  return request.canReplace ? null : 'It can’t be replaced by a different kind of item.';
 }
 
 function listChoices(request: ConflictRequest): TransferChoice<ConflictChoice>[] {
   const choices: TransferChoice<ConflictChoice>[] = [
-    { choice: 'replace', title: isMerge(request) ? 'Merge' : 'Replace' },
-    { choice: 'keepBoth', title: 'Keep both' },
-    { choice: 'skip', title: 'Skip' },
+    { choice: 'replace', title: isMerge(request) ? 'Merge' : 'Replace', variant: 'primary' },
+    {
+      choice: 'keepBoth',
+      title: 'Keep both',
+      variant: request.canReplace ? 'secondary' : 'primary',
+    },
+    { choice: 'skip', title: 'Skip', variant: 'secondary' },
   ];
   return choices.filter(({ choice }) => choice !== 'replace' || request.canReplace);
 }
@@ -64,36 +70,38 @@ export function ConflictSheet({
   const explanation = getExplanation(request);
 
   return (
-    <Sheet
+    <TransferQuestionSheet
       title={`${existingName} already exists`}
       subtitle={
         isUpload
           ? `In ${destinationDirectory} on ${hostName}`
           : `In ${localDirectoryName} on ${deviceName}`
       }
-      leading={<IconTile icon={Files} color={TILE_COLORS.amber} size={48} />}
-      onClose={() => respond(null)}
+      icon={Files}
+      choices={listChoices(request)}
+      hasMore={request.hasMore}
+      onAnswer={respond}
     >
       <Card>
-        <VersionRow title="Existing" name={existingName} version={existing} other={source} />
+        <VersionRow
+          title="Existing"
+          name={existingName}
+          version={existing}
+          isNewer={!request.isPartFile && isNewerThan(existing, source)}
+        />
         <VersionRow
           title={`From ${isUpload ? deviceName : hostName}`}
           name={name}
           version={source}
-          other={existing}
+          isNewer={!request.isPartFile && isNewerThan(source, existing)}
         />
       </Card>
       {explanation !== null && (
-        <Text variant="footnote" tone="muted" className="-mt-2 px-1">
+        <Text variant="footnote" tone="muted" className="-mt-1 px-1">
           {explanation}
         </Text>
       )}
-      <TransferChoices
-        choices={listChoices(request)}
-        hasMore={request.hasMore}
-        onAnswer={respond}
-      />
-    </Sheet>
+    </TransferQuestionSheet>
   );
 }
 
@@ -101,14 +109,11 @@ interface VersionRowProps {
   title: string;
   name: string;
   version: FileAttributes;
-  other: FileAttributes;
+  isNewer: boolean;
 }
 
-function VersionRow({ title, name, version, other }: VersionRowProps): ReactElement {
+function VersionRow({ title, name, version, isNewer }: VersionRowProps): ReactElement {
   const { modifiedAt } = version;
-  // SFTP reports whole seconds.
-  const isNewer =
-    modifiedAt !== null && other.modifiedAt !== null && modifiedAt - other.modifiedAt >= 1000;
   return (
     <Row
       title={title}

@@ -1,7 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { Prompt } from '@/sessions/prompt-queue';
 import type {
@@ -9,13 +7,12 @@ import type {
   OverwriteRequest,
   TransferAnswer,
 } from '@/sessions/sftp/transfer-prompts';
-import { TILE_COLORS } from '@/theme/tokens';
 import { useHostName } from '../use-host-name';
-import { TransferChoices, type TransferChoice } from './transfer-choices';
+import { TransferQuestionSheet, type TransferChoice } from './transfer-question-sheet';
 
 const CHOICES: TransferChoice<OverwriteChoice>[] = [
-  { choice: 'overwrite', title: 'Overwrite in place', isDestructive: true },
-  { choice: 'skip', title: 'Skip' },
+  { choice: 'overwrite', title: 'Overwrite in place', variant: 'destructive' },
+  { choice: 'skip', title: 'Skip', variant: 'secondary' },
 ];
 
 export function OverwriteSheet({
@@ -24,18 +21,18 @@ export function OverwriteSheet({
 }: Omit<Prompt<OverwriteRequest, TransferAnswer<OverwriteChoice>>, 'id'>): ReactElement {
   const hostName = useHostName(request.sessionId);
   return (
-    <Sheet
+    <TransferQuestionSheet
       title={`${request.name} can’t be replaced safely`}
       subtitle={`On ${hostName}`}
-      leading={<IconTile icon={TriangleAlert} color={TILE_COLORS.amber} size={48} />}
-      onClose={() => respond(null)}
+      icon={TriangleAlert}
+      choices={CHOICES}
+      hasMore={request.hasMore}
+      onAnswer={respond}
     >
       <Text tone="muted">
-        Fairlead normally uploads a copy and then swaps it in, which the server or its permissions
-        don’t allow here. If you overwrite the file in place and the transfer is interrupted, it is
-        left incomplete.
+        The server or its permissions don’t let Fairlead upload a copy and then swap it in. You can
+        overwrite the file in place, but an interrupted transfer would leave it incomplete.
       </Text>
-      <TransferChoices choices={CHOICES} hasMore={request.hasMore} onAnswer={respond} />
-    </Sheet>
+    </TransferQuestionSheet>
   );
 }

@@ -19,12 +19,12 @@ export function QueueActions({ sessionId, summary, variant }: QueueActionsProps)
   const context = useAppContext();
   const { queued, running, done, failed, cancelled } = summary;
   const actions = [
-    { title: 'Retry failed', isShown: failed > 1, run: retryFailedTransfers },
-    { title: 'Cancel all', isShown: queued + running > 1, run: cancelAllTransfers },
+    { title: 'Retry failed', isShown: failed > 1, onPress: retryFailedTransfers },
+    { title: 'Cancel all', isShown: queued + running > 1, onPress: cancelAllTransfers },
     {
       title: 'Clear finished',
       isShown: done + failed + cancelled > 0,
-      run: clearFinishedTransfers,
+      onPress: clearFinishedTransfers,
     },
   ];
 
@@ -32,14 +32,14 @@ export function QueueActions({ sessionId, summary, variant }: QueueActionsProps)
     <>
       {actions
         .filter(({ isShown }) => isShown)
-        .map(({ title, run }) => (
+        .map(({ title, onPress }) => (
           <Button
             key={title}
             title={title}
             variant={variant}
             size="small"
             className={variant === 'tinted' ? 'grow' : 'px-2.5'}
-            onPress={() => run(context, sessionId)}
+            onPress={() => onPress(context, sessionId)}
           />
         ))}
     </>

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { Divider } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/components/ui/use-layout';
@@ -17,8 +18,9 @@ import { TransferList } from './transfer-list';
 import { TransferSheet } from './transfer-sheet';
 import { useCompletionNotice } from './use-completion-notice';
 
-/** Three and a half rows: the half shows that the list scrolls. */
-const INLINE_LIST_MAX_HEIGHT = 172;
+/** Three or five rows and a half: the half shows that the list scrolls. */
+const INLINE_LIST_MAX_HEIGHTS = { regular: 172, tall: 270 };
+const TALL_WINDOW_MIN_HEIGHT = 1000;
 
 interface TransferPanelProps {
   sessionId: string;
@@ -52,6 +54,7 @@ interface QueueProps {
 }
 
 function InlineQueue({ sessionId, transfers }: QueueProps): ReactElement {
+  const isTall = useLayout().height >= TALL_WINDOW_MIN_HEIGHT;
   const [isExpanded, setIsExpanded] = useState(true);
   const summary = summarizeTransfers(transfers);
   return (
@@ -67,12 +70,12 @@ function InlineQueue({ sessionId, transfers }: QueueProps): ReactElement {
       </View>
       {isExpanded ? (
         <>
-          <View className="ml-4 h-px bg-border" />
+          <Divider />
           <TransferList
             isWide
             sessionId={sessionId}
             transfers={transfers}
-            maxHeight={INLINE_LIST_MAX_HEIGHT}
+            maxHeight={INLINE_LIST_MAX_HEIGHTS[isTall ? 'tall' : 'regular']}
           />
         </>
       ) : (

@@ -104,28 +104,31 @@ desktopTest(
   },
 );
 
-desktopTest(
-  'a tap and a mouse click land on the right pixel under zoom',
-  async ({ page, server }) => {
-    const input = await DeviceInput.connect(page);
-    const getFingers = (span: number) =>
-      [-1, 1].map((side) => ({ x: 400 + (side * span) / 2, y: 300 }));
-    await input.touch('touchStart', getFingers(100));
-    await input.touch('touchMove', getFingers(400));
-    await input.touch('touchEnd', []);
+/** Zooms to 4 about pixel (800, 600), where a pixel is then 2 points wide. */
+async function pinchToZoom(input: DeviceInput): Promise<void> {
+  const getFingers = (span: number) =>
+    [-1, 1].map((side) => ({ x: 400 + (side * span) / 2, y: 300 }));
+  await input.touch('touchStart', getFingers(100));
+  await input.touch('touchMove', getFingers(400));
+  await input.touch('touchEnd', []);
+}
 
-    // At a zoom of 4 about pixel (800, 600), a pixel is 2 points wide.
-    await input.tap({ x: 501, y: 201 });
-    await page.mouse.click(301, 401, { button: 'right' });
+desktopTest('a tap under zoom clicks the pixel under the finger', async ({ page, server }) => {
+  const input = await DeviceInput.connect(page);
+  await pinchToZoom(input);
 
-    await expect
-      .poll(() => listPresses(server))
-      .toEqual([
-        { button: 'left', x: 850, y: 550 },
-        { button: 'right', x: 750, y: 650 },
-      ]);
-  },
-);
+  await input.tap({ x: 501, y: 201 });
+
+  await expect.poll(() => listPresses(server)).toEqual([{ button: 'left', x: 850, y: 550 }]);
+});
+
+desktopTest('a mouse under zoom clicks the pixel under the pointer', async ({ page, server }) => {
+  await pinchToZoom(await DeviceInput.connect(page));
+
+  await page.mouse.click(301, 401, { button: 'right' });
+
+  await expect.poll(() => listPresses(server)).toEqual([{ button: 'right', x: 750, y: 650 }]);
+});
 
 desktopTest('a rotation resizes the desktop to the physical pixels', async ({ page, server }) => {
   await page.setViewportSize({ width: 600, height: 800 });
@@ -173,11 +176,15 @@ desktopTest('the cursor is drawn with its hotspot on the pointer', async ({ page
     .toEqual({ x: 191, y: 195.5, width: 18, height: 18 });
 });
 
-desktopTest('the device clipboard is sent only on request', async ({ page, server }) => {
+desktopTest('text that is copied on the server reaches the device', async ({ page, server }) => {
   server.sendCommand('copyText', 'from the server');
+
   await expect
     .poll(() => page.evaluate(() => window.fairlead.services.clipboard.text))
     .toBe('from the server');
+});
+
+desktopTest('the device clipboard is sent only on request', async ({ page, server }) => {
   await page.evaluate(() => window.fairlead.services.clipboard.writeText('from the device'));
 
   await pressButton(page, 'Clipboard');

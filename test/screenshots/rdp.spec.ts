@@ -77,8 +77,10 @@ test('certificates, failures and the closed banner', async ({ page }) => {
   await configureServers(page, { certificateVersion: 0, signInFault: 'accountLocked' });
   await pressButton(page, 'Review certificate');
   await captureWithText(page, 'Account locked', 'account-locked');
+  await pressButton(page, 'Show last screen');
+  await captureWithText(page, 'Connection closed', 'last-screen');
 
   await configureServers(page, { fault: 'timeout' });
-  await pressButton(page, 'Try again');
+  await pressButton(page, 'Reconnect');
   await captureWithText(page, 'Connecting…', 'progress');
 });

@@ -19,6 +19,7 @@ import {
 } from '@/features/terminal/key-bar/key-definitions';
 import type { Desktop } from '@/sessions/rdp/desktop';
 import type { DesktopModifier } from '@/sessions/rdp/desktop-keyboard';
+import { getDesktopInsets } from './desktop-insets';
 import { TypingField } from './typing-field';
 
 const FIXED_KEYS: KeyDefinition<DesktopKey>[] = [
@@ -60,8 +61,8 @@ export function DesktopKeyboardPanel({
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { keyWidth, height } = getKeyBarMetrics(layout);
   const keyProps = { keyWidth, onKey: (key: DesktopKey) => keyboard.pressKeys(key) };
-  // The desktop ends above the bottom inset, which the keyboard covers first.
-  const coveredHeight = height + Math.max(keyboardHeight - layout.insets.bottom, 0);
+  const heightFromWindowBottom = height + Math.max(keyboardHeight, layout.insets.bottom);
+  const coveredHeight = heightFromWindowBottom - getDesktopInsets(layout).bottom;
 
   useEffect(() => screen.setCoveredHeight(coveredHeight), [screen, coveredHeight]);
   useEffect(

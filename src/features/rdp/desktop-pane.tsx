@@ -1,20 +1,23 @@
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 import { useSheetStack } from '@/components/ui/sheet-stack';
 import { useBackHandler } from '@/components/ui/use-back-handler';
 import { useLayout } from '@/components/ui/use-layout';
 import { ConnectionOverlay } from '@/features/connection/connection-overlay';
 import { useSession } from '@/features/connection/use-session';
 import type { Desktop } from '@/sessions/rdp/desktop';
+import { getDesktopInsets } from './desktop-insets';
 import { DesktopKeyboardPanel } from './desktop-keyboard-panel';
 import { DesktopSurface } from './desktop-surface';
 import { DesktopToolbar, TOOLBAR_HEIGHT, type DesktopNavigation } from './desktop-toolbar';
-import { FirstGestureGuide } from './pointer-sheet';
+import { FirstGestureGuide } from './first-gesture-guide';
 import { PreviewCover } from './preview-cover';
 import { useClipboardOverflowToast } from './use-clipboard-menu';
-import { useDesktopDisplay, useDesktopVisibility } from './use-desktop-window';
+import { useDesktopDisplay } from './use-desktop-display';
+import { useDesktopVisibility } from './use-desktop-visibility';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -56,18 +59,18 @@ export function DesktopPane({
   useClipboardOverflowToast(desktop.state);
   useBackHandler(hideKeyboard, isKeyboardOpen);
 
-  const insets = isFullScreen ? layout.insets : NO_INSETS;
-  const safeAreaStyle = { position: 'absolute', ...insets } as const;
   const hasPicture = isOpen || (session?.state === 'closed' && session.hasOpened);
+  const safeInsets = isFullScreen ? layout.insets : NO_INSETS;
+  // The toolbar floats over a picture, but must not cover the connection's steps.
+  const toolbarClearance = isFullScreen && !hasPicture ? TOOLBAR_HEIGHT : 0;
+  const overlayInsets = { ...safeInsets, top: safeInsets.top + toolbarClearance };
+  const fillsScreen = isFullScreen && hasPicture;
 
   return (
-    <View
-      collapsable={false}
-      className={hasPicture && isFullScreen ? 'flex-1 bg-black' : 'flex-1 bg-inset'}
-    >
+    <View collapsable={false} className={fillsScreen ? 'flex-1 bg-black' : 'flex-1 bg-inset'}>
       {isInFront && <StatusBar hidden />}
-      <View collapsable={false} style={safeAreaStyle}>
-        {framebufferId !== null && (
+      {framebufferId !== null && (
+        <Layer insets={fillsScreen ? getDesktopInsets(layout) : overlayInsets}>
           <DesktopSurface
             desktop={desktop}
             framebufferId={framebufferId}
@@ -76,32 +79,35 @@ export function DesktopPane({
             takesInput={takesInput}
             capturesKeyboard={takesInput && !hasTextField}
           />
-        )}
-        {!isOpen && (
-          <View className="absolute inset-0">
-            {isFullScreen && !hasPicture && (
-              <View className="bg-inset" style={{ height: TOOLBAR_HEIGHT }} />
-            )}
-            <View className="flex-1">
-              <ConnectionOverlay sessionId={sessionId} onClose={navigation.onClose} />
-            </View>
-          </View>
-        )}
-        {isOpen && !isFullScreen && <PreviewCover onPress={onEnterFullScreen} />}
-        {isFullScreen && session && (
-          <DesktopToolbar
-            session={session}
-            desktop={desktop}
-            navigation={navigation}
-            isKeyboardOpen={isKeyboardOpen}
-            onToggleKeyboard={() => setIsKeyboardRequested(!isKeyboardOpen)}
-          />
-        )}
-      </View>
+        </Layer>
+      )}
+      {!isOpen && (
+        <Layer insets={overlayInsets}>
+          <ConnectionOverlay sessionId={sessionId} onClose={navigation.onClose} />
+        </Layer>
+      )}
+      {isOpen && !isFullScreen && <PreviewCover onPress={onEnterFullScreen} />}
+      {isFullScreen && session && (
+        <DesktopToolbar
+          session={session}
+          desktop={desktop}
+          navigation={navigation}
+          isKeyboardOpen={isKeyboardOpen}
+          onToggleKeyboard={() => setIsKeyboardRequested(!isKeyboardOpen)}
+        />
+      )}
       {isKeyboardOpen && (
         <DesktopKeyboardPanel desktop={desktop} hasTextField={hasTextField} onHide={hideKeyboard} />
       )}
       {isInFront && isOpen && <FirstGestureGuide />}
+    </View>
+  );
+}
+
+function Layer({ insets, children }: { insets: EdgeInsets; children: ReactNode }): ReactElement {
+  return (
+    <View collapsable={false} style={{ position: 'absolute', ...insets }}>
+      {children}
     </View>
   );
 }

@@ -7,9 +7,9 @@ import type { Desktop } from '@/sessions/rdp/desktop';
 import { useServices } from '@/state/app-context';
 import { RemoteCursor } from './remote-cursor';
 
-const CLOSED_OPACITY = 0.4;
+const CLOSED_OPACITY = 0.55;
 
-interface PictureProps {
+interface DesktopSurfaceProps {
   desktop: Desktop;
   framebufferId: number;
   isOpen: boolean;
@@ -18,11 +18,11 @@ interface PictureProps {
   capturesKeyboard: boolean;
 }
 
-/** The remote picture and cursor, under zoom and pan, and the fingers that work them. */
-export function DesktopSurface(props: PictureProps): ReactElement {
+/** The remote picture and cursor, under zoom and pan, with the gesture that reports touches. */
+export function DesktopSurface(props: DesktopSurfaceProps): ReactElement {
   const { desktop, isOpen, takesInput } = props;
 
-  const touches = useMemo(() => {
+  const touchGesture = useMemo(() => {
     const { touchRecognizer } = desktop.pointer;
     // It never activates, which would cancel the mouse events that the picture's view receives.
     return Gesture.Pan()
@@ -42,7 +42,7 @@ export function DesktopSurface(props: PictureProps): ReactElement {
   useEffect(() => (takesInput ? () => desktop.releaseInput() : undefined), [desktop, takesInput]);
 
   return (
-    <GestureDetector gesture={touches}>
+    <GestureDetector gesture={touchGesture}>
       <View
         collapsable={false}
         role="application"
@@ -65,7 +65,7 @@ function DesktopPicture({
   isVisible,
   takesInput,
   capturesKeyboard,
-}: PictureProps): ReactElement {
+}: DesktopSurfaceProps): ReactElement {
   const { RemoteDesktopView } = useServices();
   const viewport = useAtomValue(state.viewportAtom);
   const { desktop: size, origin, zoom } = viewport;

@@ -4,12 +4,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clipboard from 'lucide-react-native/icons/clipboard';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Layers from 'lucide-react-native/icons/layers';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Touchpad from 'lucide-react-native/icons/touchpad';
 import Unplug from 'lucide-react-native/icons/unplug';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useDialogs } from '@/components/ui/dialogs';
 import { Text } from '@/components/ui/text';
@@ -25,6 +24,7 @@ import { FLOATING_SHADOW } from '@/theme/tokens';
 import { PointerSheet } from './pointer-sheet';
 import { ToolbarButton, ToolbarDivider } from './toolbar-button';
 import { useClipboardMenu } from './use-clipboard-menu';
+import { WindowsKeyIcon } from './windows-key-icon';
 
 /** From the top of the safe area to the toolbar's bottom edge. */
 export const TOOLBAR_HEIGHT = 58;
@@ -55,7 +55,7 @@ export function DesktopToolbar(props: DesktopToolbarProps): ReactElement {
     return <CollapsedToolbar onExpand={() => setIsCollapsed(false)} />;
   }
   return (
-    <View style={styles.area}>
+    <ToolbarArea>
       <View
         role="toolbar"
         aria-label="Remote desktop toolbar"
@@ -71,7 +71,7 @@ export function DesktopToolbar(props: DesktopToolbarProps): ReactElement {
         >
           <ToolbarButton label="Sessions" icon={Layers} onPress={navigation.onShowSessions}>
             {(!isCompact || !isOpen) && (
-              <Text variant="footnote" numberOfLines={1} className="max-w-48 font-semibold">
+              <Text variant="footnote" numberOfLines={1} className="max-w-[144px] font-semibold">
                 {navigation.title}
               </Text>
             )}
@@ -92,7 +92,7 @@ export function DesktopToolbar(props: DesktopToolbarProps): ReactElement {
           )}
         </ScrollView>
       </View>
-    </View>
+    </ToolbarArea>
   );
 }
 
@@ -128,7 +128,11 @@ function SessionButtons({
         isExpanded={isKeyboardOpen}
         onPress={onToggleKeyboard}
       />
-      <ToolbarButton label="Windows key" icon={LayoutGrid} onPress={() => pressKeys('Windows')} />
+      <ToolbarButton
+        label="Windows key"
+        icon={WindowsKeyIcon}
+        onPress={() => pressKeys('Windows')}
+      />
       <ToolbarButton label="Ctrl+Alt+Del" onPress={() => pressKeys('Control', 'Alt', 'Delete')}>
         <Text
           variant="footnote"
@@ -152,7 +156,18 @@ function SessionButtons({
         icon={Unplug}
         tone="destructive"
         onPress={() => closeSession(context, session.id, { type: 'user' })}
-      />
+      >
+        {!isCompact && (
+          <Text
+            variant="footnote"
+            tone="destructive"
+            maxFontSizeMultiplier={1.2}
+            className="font-medium"
+          >
+            Disconnect
+          </Text>
+        )}
+      </ToolbarButton>
     </>
   );
 }
@@ -160,7 +175,7 @@ function SessionButtons({
 function CollapsedToolbar({ onExpand }: { onExpand: () => void }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.area}>
+    <ToolbarArea>
       <Pressable
         role="button"
         aria-label="Show toolbar"
@@ -172,20 +187,24 @@ function CollapsedToolbar({ onExpand }: { onExpand: () => void }): ReactElement 
           <ChevronDown size={16} color={colors.foreground} />
         </View>
       </Pressable>
-    </View>
+    </ToolbarArea>
   );
+}
+
+/** Centres its child at the top of the safe area. */
+function ToolbarArea({ children }: { children: ReactNode }): ReactElement {
+  const { top, left, right } = useLayout().insets;
+  return <View style={[styles.area, { top, left, right }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   area: {
     position: 'absolute',
-    top: 0,
-    left: 4,
-    right: 4,
+    paddingHorizontal: 4,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   buttons: { alignItems: 'center', padding: 2 },
   // On Android, Gesture Handler passes a touch on a view without a background to the desktop too.
-  touchBlocker: { backgroundColor: 'rgba(0, 0, 0, 0.01)' },
+  touchBlocker: { backgroundColor: '#80808001' },
 });

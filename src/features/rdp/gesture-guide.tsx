@@ -23,7 +23,7 @@ const CENTER = { x: 32, y: 22 };
 const FOUR_ARROWS = 'M28 7l4-4 4 4M28 37l4 4 4-4M17 18l-4 4 4 4M47 18l4 4-4 4';
 
 const RIGHT_CLICK: GestureTile = {
-  title: 'Right click',
+  title: 'Right-click',
   instruction: 'Hold, or tap with two fingers',
   fingers: [
     { x: 18, y: 22 },
@@ -40,7 +40,7 @@ const DRAG: GestureTile = {
 };
 const SCROLL: GestureTile = {
   title: 'Scroll',
-  instruction: 'Slide two fingers',
+  instruction: 'Slide with two fingers',
   fingers: [
     { x: 23, y: 22 },
     { x: 41, y: 22 },
@@ -49,7 +49,7 @@ const SCROLL: GestureTile = {
 };
 const ZOOM: GestureTile = {
   title: 'Zoom',
-  instruction: 'Pinch with two fingers',
+  instruction: 'Pinch in or out',
   fingers: [
     { x: 25, y: 28 },
     { x: 39, y: 16 },
@@ -59,7 +59,7 @@ const ZOOM: GestureTile = {
 
 const TILES_BY_MODE: Record<Settings['rdpPointerMode'], GestureTile[]> = {
   touch: [
-    { title: 'Click', instruction: 'Tap what you want', fingers: [CENTER], hasRings: true },
+    { title: 'Click', instruction: 'Tap the item', fingers: [CENTER], hasRings: true },
     RIGHT_CLICK,
     DRAG,
     SCROLL,

@@ -12,7 +12,7 @@ export function PreviewCover({ onPress }: { onPress: () => void }): ReactElement
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="absolute inset-0 items-center justify-end pb-5 active:opacity-70"
+      className="absolute inset-0 items-center justify-end pb-3 active:opacity-70"
     >
       <View
         className="min-h-11 flex-row items-center gap-2 rounded-full bg-primary px-5"

@@ -37,11 +37,11 @@ export function useClipboardMenu(state: DesktopState, hostName: string): () => v
   return () =>
     dialogs.showActions({
       title: 'Clipboard',
-      subtitle: `Text that you copy on ${hostName} is copied to this device too.`,
+      subtitle: `Text that you copy on ${hostName} is copied here automatically. This device’s text is sent only when you ask.`,
       actions: [
         {
           title: 'Send clipboard',
-          subtitle: 'This device’s text is sent only when you ask',
+          subtitle: `From this device to ${hostName}`,
           icon: ClipboardPaste,
           onSelect: () => void sendClipboard(),
         },
@@ -49,8 +49,8 @@ export function useClipboardMenu(state: DesktopState, hostName: string): () => v
           title: 'Copy remote clipboard',
           subtitle:
             state.remoteClipboardText === null
-              ? 'Copy some text there first'
-              : 'The text that was last copied there',
+              ? `No text has been copied on ${hostName}`
+              : `From ${hostName} to this device`,
           icon: ClipboardCopy,
           disabled: state.remoteClipboardText === null,
           onSelect: copyClipboard,

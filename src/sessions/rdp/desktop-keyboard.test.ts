@@ -27,7 +27,13 @@ describe('on-screen keys', () => {
     ]);
   });
 
-  it('sends text as Unicode and a line break as Enter', async () => {
+  it('sends text as Unicode', async () => {
+    const { desktop, connection } = await openTestDesktop();
+    desktop.keyboard.typeText('日本é');
+    expect(connection.inputs).toEqual([{ type: 'text', text: '日本é' }]);
+  });
+
+  it('sends a line break within text as one Enter', async () => {
     const { desktop, connection } = await openTestDesktop();
     desktop.keyboard.typeText('日本\r\né');
     expect(connection.inputs).toEqual([

@@ -19,7 +19,7 @@ import { acceptInput, type DesktopState } from './desktop-state';
 
 const MOUSE_BUTTONS: MouseButton[] = ['left', 'middle', 'right'];
 const WHEEL_UNITS_PER_NOTCH = 120;
-/** A notch scrolls three lines, about 48 points, so the content keeps pace with the fingers. */
+/** A notch scrolls three lines, about 48 points, so the content moves as far as the fingers. */
 const WHEEL_UNITS_PER_POINT = WHEEL_UNITS_PER_NOTCH / 48;
 const TRACKPAD_GAIN = 1.5;
 /** Windows needs both clicks within 4 pixels, which a finger cannot do. */
@@ -51,7 +51,7 @@ export class DesktopPointer {
 
   handleWheel({ deltaX, deltaY }: RawWheelEvent): void {
     if (acceptInput(this.context, this.state)) {
-      this.scroll({ x: deltaX, y: deltaY }, WHEEL_UNITS_PER_NOTCH);
+      this.sendWheel({ x: deltaX, y: deltaY }, WHEEL_UNITS_PER_NOTCH);
     }
   }
 
@@ -70,9 +70,9 @@ export class DesktopPointer {
     }
     switch (gesture.type) {
       case 'tap':
-        return this.clickAt('left', this.snapDoubleTap(gesture.point));
+        return this.sendClick('left', this.snapDoubleTap(gesture.point));
       case 'secondaryTap':
-        return this.clickAt('right', gesture.point);
+        return this.sendClick('right', gesture.point);
       case 'hold':
         return this.context.services.haptics.playEffect('impact');
       case 'dragStart':
@@ -80,10 +80,10 @@ export class DesktopPointer {
       case 'dragMove':
         return this.continueDrag(gesture.point, gesture.delta);
       case 'scrollStart':
-        this.aimAt(gesture.point);
+        this.movePointerToTouch(gesture.point);
         return;
       case 'scroll':
-        return this.scroll(gesture.delta, -WHEEL_UNITS_PER_POINT);
+        return this.sendWheel(gesture.delta, -WHEEL_UNITS_PER_POINT);
       case 'pinch': {
         const zoomed = zoomViewport(this.getViewport(), gesture.factor, gesture.focus);
         return this.setViewport(panViewport(zoomed, gesture.delta));
@@ -91,15 +91,15 @@ export class DesktopPointer {
     }
   }
 
-  private clickAt(button: MouseButton, point: Point): void {
-    if (this.aimAt(point)) {
+  private sendClick(button: MouseButton, point: Point): void {
+    if (this.movePointerToTouch(point)) {
       this.setButtonDown(button, true);
       this.setButtonDown(button, false);
     }
   }
 
   /** Moves the pointer under a finger in touch mode. Returns false beside the desktop. */
-  private aimAt(point: Point): boolean {
+  private movePointerToTouch(point: Point): boolean {
     if (this.isTrackpadMode()) {
       return true;
     }
@@ -128,7 +128,7 @@ export class DesktopPointer {
       this.setButtonDown('left', isHeld);
       return;
     }
-    this.isPanning = (!isHeld && canPan(this.getViewport())) || !this.aimAt(point);
+    this.isPanning = (!isHeld && canPan(this.getViewport())) || !this.movePointerToTouch(point);
     this.setButtonDown('left', !this.isPanning);
   }
 
@@ -149,7 +149,7 @@ export class DesktopPointer {
   }
 
   /** Sends whole wheel units, and carries the fraction over to the next call. */
-  private scroll(delta: Point, unitsPerStep: number): void {
+  private sendWheel(delta: Point, unitsPerStep: number): void {
     const x = this.wheelRemainder.x + delta.x * unitsPerStep;
     const y = this.wheelRemainder.y + delta.y * unitsPerStep;
     this.wheelRemainder = { x: x % 1, y: y % 1 };

@@ -70,30 +70,31 @@ export class DesktopScreen {
         x: (x * size.width) / desktop.width,
         y: (y * size.height) / desktop.height,
       }));
-      this.showViewport(createViewport(area, size, coveredHeight));
+      this.applyViewport(createViewport(area, size, coveredHeight));
     }
   }
 
   setArea(size: Size): void {
     const { area, desktop, coveredHeight } = this.getViewport();
     if (size.width > 0 && size.height > 0 && !isSameSize(area, size)) {
-      this.showViewport(createViewport(size, desktop, coveredHeight));
+      this.applyViewport(createViewport(size, desktop, coveredHeight));
     }
   }
 
   /** Pans the desktop clear of the keyboard. Its resolution and zoom do not change. */
   setCoveredHeight(coveredHeight: number): void {
-    this.showViewport({ ...this.getViewport(), coveredHeight });
+    this.applyViewport({ ...this.getViewport(), coveredHeight });
   }
 
   /** Zooms around the pointer. */
   setZoom(zoom: number): void {
     const viewport = this.getViewport();
     const focus = toAreaPoint(viewport, this.getPointerPosition());
-    this.showViewport(zoomViewport(viewport, zoom / viewport.zoom, focus));
+    this.applyViewport(zoomViewport(viewport, zoom / viewport.zoom, focus));
   }
 
-  private showViewport(viewport: Viewport): void {
+  /** Stores `viewport`, panned so that the pointer is visible. */
+  private applyViewport(viewport: Viewport): void {
     const revealed = revealPoint(viewport, this.getPointerPosition());
     this.context.store.set(this.state.viewportAtom, revealed);
   }

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { getSecondsLeft, type Transfer, type TransferSummary } from './transfer';
 
 /** Decimal units, as in the Files app of both platforms. */
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'] as const;
@@ -21,6 +20,11 @@ export function formatByteCount(byteCount: number): string {
   return `${scaleByteCount(byteCount, unitIndex)} ${BYTE_UNITS[unitIndex]}`;
 }
 
+/** Formats `192 of 310 MB`, with both counts in the unit of `bytesTotal`. */
+export function formatByteProgress(bytesDone: number, bytesTotal: number): string {
+  return `${scaleByteCount(bytesDone, getUnitIndex(bytesTotal))} of ${formatByteCount(bytesTotal)}`;
+}
+
 /** Formats `Today 09:36`, `Yesterday`, `8 Jan 16:44` or, after six months, `8 Jan 2025`. */
 export function formatModifiedAt(modifiedAt: number, now: number = Date.now()): string {
   const date = dayjs(modifiedAt);
@@ -39,59 +43,7 @@ export function formatFullDate(timestamp: number): string {
   return dayjs(timestamp).format('D MMM YYYY, HH:mm');
 }
 
-function formatDuration(secondCount: number): string {
-  const minuteCount = Math.round(secondCount / 60);
-  if (secondCount < 60) {
-    return `${secondCount} s`;
-  }
-  return minuteCount < 60
-    ? `${minuteCount} min`
-    : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
-}
-
 /** Joins the parts that exist with middle dots. */
 export function joinDetails(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
-}
-
-function formatProgress(transfer: Transfer): string {
-  const { bytesDone, bytesTotal, bytesPerSecond } = transfer;
-  const secondsLeft = getSecondsLeft(transfer);
-  return joinDetails(
-    `${scaleByteCount(bytesDone, getUnitIndex(bytesTotal))} of ${formatByteCount(bytesTotal)}`,
-    bytesPerSecond !== null && `${formatByteCount(bytesPerSecond)}/s`,
-    secondsLeft !== null && `${formatDuration(secondsLeft)} left`,
-  );
-}
-
-export function formatTransferStatus(transfer: Transfer): string {
-  const sizeText = !transfer.isDirectory && formatByteCount(transfer.bytesTotal);
-  switch (transfer.state) {
-    case 'queued':
-      return joinDetails('Waiting', sizeText);
-    case 'running':
-      if (transfer.isAwaitingAnswer) {
-        return 'Waiting for your answer';
-      }
-      return transfer.isDirectory ? 'Reading folder…' : formatProgress(transfer);
-    case 'done':
-      return joinDetails(transfer.direction === 'up' ? 'Uploaded' : 'Downloaded', sizeText);
-    case 'failed':
-      return transfer.errorText ?? 'Failed';
-    case 'cancelled':
-      return transfer.isSkipped ? 'Skipped' : 'Cancelled';
-  }
-}
-
-/** Formats `1 running · 1 failed · 1 done`. */
-export function formatTransferSummary(summary: TransferSummary): string {
-  const formatPart = (count: number, label: string): string | false =>
-    count > 0 && `${count.toLocaleString('en-GB')} ${label}`;
-  return joinDetails(
-    formatPart(summary.running, 'running'),
-    formatPart(summary.failed, 'failed'),
-    formatPart(summary.queued, 'waiting'),
-    formatPart(summary.done, 'done'),
-    formatPart(summary.cancelled, 'cancelled'),
-  );
 }

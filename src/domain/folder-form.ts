@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { folderSchema } from './folder';
-
-export const MAX_FOLDER_NAME_LENGTH = 80;
+import { nameSchema } from './record-fields';
 
 export const FOLDER_COLORS = {
   Blue: '#4a9eea',
@@ -17,11 +16,7 @@ export const FOLDER_COLORS = {
 } as const;
 
 export const folderFormSchema = folderSchema.omit({ collapsed: true, sortIndex: true }).extend({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(MAX_FOLDER_NAME_LENGTH, `Use ${MAX_FOLDER_NAME_LENGTH} characters or fewer.`),
+  name: nameSchema,
 });
 
 export type FolderDraft = z.infer<typeof folderFormSchema>;

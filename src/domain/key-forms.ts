@@ -1,21 +1,14 @@
 import { z } from 'zod';
 import { getUnusedName } from './names';
-
-const MAX_KEY_NAME_LENGTH = 80;
-
-export const keyNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_KEY_NAME_LENGTH, `Use ${MAX_KEY_NAME_LENGTH} characters or fewer.`);
+import { nameSchema } from './record-fields';
 
 export const generateKeyFormSchema = z.object({
-  name: keyNameSchema,
+  name: nameSchema,
   type: z.enum(['ed25519', 'rsa']),
 });
 
 export const importKeyFormSchema = z.object({
-  name: keyNameSchema,
+  name: nameSchema,
   /** Never trimmed: spaces are part of a passphrase. */
   passphrase: z.string(),
   savesPassphrase: z.boolean(),

@@ -1,19 +1,14 @@
 import { z } from 'zod';
 import { normalizeForSearch } from './names';
-import { idSchema, timestampSchema } from './record-fields';
+import { idSchema, nameSchema, timestampSchema } from './record-fields';
 
-const MAX_NAME_LENGTH = 80;
 const MAX_COMMAND_LENGTH = 10_000;
 
 /** Matches text without C0 and C1 controls, other than tab and line feed. */
 const PRINTABLE_TEXT_PATTERN = /^[\t\n\x20-\x7e\xa0-\uffff]*$/;
 
 export const snippetFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  name: nameSchema,
   /** Trimmed, because a final line break would make Insert run the command. */
   command: z
     .string()

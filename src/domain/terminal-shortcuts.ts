@@ -8,7 +8,7 @@ export const WORKSPACE_SHORTCUTS = [
   'splitHorizontally',
   'nextPane',
   'previousPane',
-  'toggleMaximise',
+  'toggleMaximize',
 ] as const;
 
 /** Shortcuts that a terminal pane handles itself. */
@@ -39,7 +39,7 @@ const COMMON_SHORTCUTS = new Map<string, Shortcut>([
   ['w', 'closePane'],
   ['d', 'splitVertically'],
   ['e', 'splitHorizontally'],
-  ['enter', 'toggleMaximise'],
+  ['enter', 'toggleMaximize'],
   ['f', 'find'],
   ['c', 'copy'],
   ['v', 'paste'],

@@ -1,8 +1,8 @@
 import { atom } from 'jotai';
 import type { Host } from '@/domain/host';
-import { keyNameSchema } from '@/domain/key-forms';
 import { sortByName } from '@/domain/names';
 import { extractPrivateKey, type KeyTextProblem } from '@/domain/private-key-text';
+import { nameSchema } from '@/domain/record-fields';
 import { groupByKey } from '@/domain/record-maps';
 import type { SshKey } from '@/domain/ssh-key';
 import type { KeyInspection } from '@/services/key-tool';
@@ -40,7 +40,7 @@ export async function generateKey(
   context: AppContext,
   { name, type }: { name: string; type: 'ed25519' | 'rsa' },
 ): Promise<SshKey> {
-  const validName = keyNameSchema.parse(name);
+  const validName = nameSchema.parse(name);
   const { publicKey, privateKey } = await context.services.keyTool.generateKey(type);
   return runTransaction(context, ({ createSecret, putRecord }) => {
     const key: SshKey = {
@@ -81,7 +81,7 @@ export async function importKey(
   context: AppContext,
   { name, text, passphrase, savesPassphrase }: KeyImportRequest,
 ): Promise<KeyImportResult> {
-  const validName = keyNameSchema.parse(name);
+  const validName = nameSchema.parse(name);
   const inspection = await inspectKeyText(context, text, passphrase);
   if (inspection.status !== 'valid') {
     return inspection;
@@ -109,7 +109,7 @@ export async function importKey(
 }
 
 export function renameKey(context: AppContext, keyId: string, name: string): Promise<void> {
-  return updateKey(context, keyId, () => ({ name: keyNameSchema.parse(name) }));
+  return updateKey(context, keyId, () => ({ name: nameSchema.parse(name) }));
 }
 
 export function saveKeyPassphrase(

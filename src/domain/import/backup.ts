@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { customImageSchema } from '../custom-image';
 import { folderSchema } from '../folder';
-import { MAX_FOLDER_NAME_LENGTH } from '../folder-form';
 import { hostSchema } from '../host';
 import { isValidAddress } from '../host-address';
 import { MAX_TEXT_LENGTH, singleLineSchema } from '../host-form';
-import { timestampSchema } from '../record-fields';
+import { MAX_NAME_LENGTH, timestampSchema } from '../record-fields';
 import { settingsSchema } from '../settings';
 import { snippetSchema } from '../snippet';
 import { startupCommandSchema } from '../startup-command';
@@ -58,7 +57,7 @@ const backupHostSchema = hostSchema
   });
 
 const backupFolderSchema = folderSchema.extend({
-  name: createNameSchema(MAX_FOLDER_NAME_LENGTH).min(1),
+  name: createNameSchema(MAX_NAME_LENGTH).min(1),
 });
 
 const appearanceSchema = settingsSchema.pick({

@@ -1,6 +1,6 @@
-import { folderFormSchema } from '../folder-form';
 import { DEFAULT_PORTS, type Protocol } from '../host';
 import { splitAddress, type AddressParts } from '../host-address';
+import { nameSchema } from '../record-fields';
 import { linkJumpHosts, type HostRow } from './csv-jump-hosts';
 import { parseCsvTable, type ColumnKind, type CsvRow, type CsvTable } from './csv-table';
 import {
@@ -142,7 +142,7 @@ function parseFolderPath(path: SourceValue): string[] {
     throw new HostEntryError(reason, path.lineNumber);
   }
   for (const name of names) {
-    const issue = folderFormSchema.shape.name.safeParse(name).error?.issues[0];
+    const issue = nameSchema.safeParse(name).error?.issues[0];
     if (issue) {
       const reason = `The folder name ${quoteText(name)} isn’t valid. ${issue.message}`;
       throw new HostEntryError(reason, path.lineNumber);

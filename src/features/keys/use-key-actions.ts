@@ -3,8 +3,8 @@ import { useToast } from '@/components/ui/toast';
 import { formatCount } from '@/domain/count-text';
 import type { Host } from '@/domain/host';
 import { formatHostNames } from '@/domain/host-names-text';
-import { keyNameSchema } from '@/domain/key-forms';
 import { formatAuthorizedKey, getFingerprint } from '@/domain/public-key';
+import { nameSchema } from '@/domain/record-fields';
 import type { SshKey } from '@/domain/ssh-key';
 import { useAppContext } from '@/state/app-context';
 import { deleteKey, forgetKeyPassphrase, getKeyHosts, renameKey } from '@/state/keys';
@@ -52,7 +52,7 @@ export function useKeyActions(): KeyActions {
         label: 'Name',
         initialValue: key.name,
         confirmTitle: 'Save',
-        getError: (text) => keyNameSchema.safeParse(text).error?.issues[0]?.message ?? null,
+        getError: (text) => nameSchema.safeParse(text).error?.issues[0]?.message ?? null,
       });
       if (name !== null) {
         await renameKey(context, key.id, name);

@@ -60,5 +60,5 @@ export const SHORTCUT_ACTIONS: Record<
   splitHorizontally: (context, sessionId) => splitPane(context, sessionId, 'horizontal'),
   nextPane: (context, sessionId) => activateAdjacentPane(context, sessionId, 1),
   previousPane: (context, sessionId) => activateAdjacentPane(context, sessionId, -1),
-  toggleMaximise: togglePaneMaximized,
+  toggleMaximize: togglePaneMaximized,
 };

@@ -5,8 +5,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SheetFrame } from '@/components/ui/sheet-frame';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/components/ui/use-layout';
-import { formatTransferSummary } from '@/domain/file-text';
 import { summarizeTransfers, type Transfer } from '@/domain/transfer';
+import { formatTransferSummary } from '@/domain/transfer-text';
 import { QueueActions } from './queue-actions';
 import { TransferList } from './transfer-list';
 

@@ -89,6 +89,19 @@ test.describe('at the limit', () => {
     await expect(getHostRows(page)).toHaveCount(3);
   });
 
+  test('a suspended subscription can be managed from the Paywall', async ({ page }) => {
+    await page.getByRole('button', { name: 'See Pro' }).click();
+    await page.evaluate(() => {
+      window.fairlead.services.billing.grant('monthly', { status: 'suspended' });
+    });
+
+    await pressPaywallButton(page, 'Open subscriptions');
+
+    await expect
+      .poll(() => page.evaluate(() => window.fairlead.services.billing.managementOpenCount))
+      .toBe(1);
+  });
+
   test('Try again loads the prices once the store is reachable', async ({ page }) => {
     await configureBilling(page, { availability: 'unreachable' });
     await page.getByRole('button', { name: 'See Pro' }).click();

@@ -69,6 +69,30 @@ test('Paywall purchases', async ({ page, openApp }) => {
   await captureWithText(page, 'paywall-success', 'Pro is unlocked');
 });
 
+test('Paywall on Google Play', async ({ page, openApp }) => {
+  await openApp({ path: '/hosts', seed: storeTwoHosts });
+  await openPaywall(page, { storeId: 'googlePlay', purchaseBehavior: 'unverified' });
+  await captureWithText(page, 'paywall-google-play', 'Save 44%');
+
+  await page.evaluate(() => {
+    window.fairlead.services.billing.grant('monthly', { status: 'suspended' });
+  });
+  await captureWithText(page, 'paywall-on-hold', 'is on hold');
+
+  await pressPaywallButton(page, /^Subscribe/);
+  await captureWithText(page, 'paywall-unverified', 'couldn’t be verified');
+});
+
+test('Licence without the store', async ({ page, openApp }) => {
+  await openApp({ path: '/settings', seed: storeTwoHosts });
+  const licenceButton = page.getByRole('button', { name: 'Licence' });
+  await expect(licenceButton).toBeVisible();
+  await configureBilling(page, { availability: 'unreachable' });
+  await licenceButton.click();
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await captureWithText(page, 'licence-unreachable', 'Can’t reach');
+});
+
 test('Licence', async ({ page, openApp }) => {
   await openApp({ path: '/settings', seed: storeTwoHosts });
   await page.getByRole('button', { name: 'Licence' }).click();

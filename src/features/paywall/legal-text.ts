@@ -23,7 +23,7 @@ function getTerms(storeId: StoreId): LegalDocument {
       },
       {
         heading: 'Lifetime',
-        body: 'Lifetime is one payment for Pro in version 1 of Fairlead, including every 1.x update. A later major version may be sold separately. Buying it doesn’t cancel a subscription, so cancel that in the store.',
+        body: 'Lifetime is one payment for Pro in version 1 of Fairlead, including every 1.x update. A later major version may be sold separately. Buying Lifetime doesn’t cancel a subscription, so cancel that in the store.',
       },
       {
         heading: 'Your other devices',

@@ -22,6 +22,7 @@ export function LicenceNotice(): ReactElement | null {
             variant="secondary"
             size="small"
             onPress={manageSubscription}
+            className="border border-warning/30"
           />
         )}
       </Notice>

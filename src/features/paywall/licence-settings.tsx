@@ -46,11 +46,7 @@ export function LicenceSettings(): ReactElement {
       <LicenceNotice />
       <Section
         title="Details"
-        footer={
-          isStale
-            ? `Couldn’t check with ${storeName}. Your plan stays as it is until it answers.`
-            : undefined
-        }
+        footer={isStale ? `Couldn’t check with ${storeName}. Your plan is unchanged.` : undefined}
       >
         <LicenceCard>
           <Row

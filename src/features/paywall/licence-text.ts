@@ -65,15 +65,11 @@ export function getLicenceNotice(entitlement: Entitlement, storeId: StoreId): No
   const store = STORE_NAMES[storeId];
   const { productId, willRenew, isInGracePeriod, lapseReason } = entitlement;
   if (lapseReason !== null) {
-    const remedy =
+    const message =
       lapseReason === 'suspended'
-        ? `Update your payment method or resume it in ${store} to get Pro back.`
-        : `Adding one needs Pro while you have ${FREE_HOST_LIMIT} or more.`;
-    return {
-      tone: 'warning',
-      title: LAPSE_TITLES[lapseReason],
-      message: `All your hosts are kept, and you can still edit and connect to them. ${remedy}`,
-    };
+        ? `Update your payment method or resume it in ${store}. Your hosts still work.`
+        : `All your hosts are kept, and you can still edit and connect to them. Adding one needs Pro while you have ${FREE_HOST_LIMIT} or more.`;
+    return { tone: 'warning', title: LAPSE_TITLES[lapseReason], message };
   }
   if (isInGracePeriod) {
     return {

@@ -25,19 +25,22 @@ export function getOutcomeText(outcome: StoreOutcome, storeId: StoreId): NoticeT
       return {
         tone: 'primary',
         title: 'Nothing to restore',
-        message: `This account has no active purchase in ${store}. Check that it’s the one you bought with.`,
+        message: `No active purchase was found. Check which account you use in ${store}.`,
       };
     case 'pending':
       return {
         tone: 'primary',
         title: 'Waiting for approval',
-        message: `Pro unlocks by itself once ${store} confirms the payment. You can carry on meanwhile.`,
+        message: `Pro unlocks as soon as ${store} confirms the payment.`,
       };
     case 'unverified':
       return {
         tone: 'destructive',
         title: 'The purchase couldn’t be verified',
-        message: 'Check this device’s date and time, then choose Restore. You needn’t pay again.',
+        message:
+          storeId === 'appStore'
+            ? 'Check this device’s date and time, then choose Restore. You needn’t pay again.'
+            : 'Choose Restore. If that fails too, Google Play refunds you after three days.',
       };
     case 'declined':
       return {
@@ -69,7 +72,7 @@ export function getOutcomeText(outcome: StoreOutcome, storeId: StoreId): NoticeT
         title: 'Purchases aren’t allowed',
         message:
           storeId === 'appStore'
-            ? 'Screen Time or your organisation has turned them off on this device. You can still restore a purchase.'
+            ? 'Screen Time or your organisation has turned them off. Restore still works.'
             : 'Sign in to Google Play and update it, or ask your organisation to allow purchases.',
       };
     case 'productUnavailable':

@@ -64,14 +64,26 @@ export function PaywallLayout({
       {isShort ? (
         <View className="flex-1 flex-row gap-4 px-4">
           <View className="w-[45%]">
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 pt-4">
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerClassName={mergeClasses(
+                'gap-3 pt-4',
+                isCentered && 'grow justify-center',
+              )}
+            >
               {header}
               {notice || <ProBenefits />}
             </ScrollView>
             {links}
           </View>
           <View className="flex-1 gap-2 pb-3">
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 pt-4">
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerClassName={mergeClasses(
+                'gap-2 pt-4',
+                isCentered && 'grow justify-center',
+              )}
+            >
               {children}
             </ScrollView>
             {action}

@@ -9,7 +9,7 @@ import { hostsAtom } from '@/state/collections';
 import { entitlementAtom } from '@/state/entitlement';
 import { FREE_HOST_LIMIT } from '@/state/host-limit';
 import { LicenceCard } from './licence-card';
-import { getLicenceNotice } from './licence-text';
+import { LicenceNotice } from './licence-notice';
 import { PaywallLayout } from './paywall-layout';
 import { PaywallLinks } from './paywall-links';
 import { PlanList } from './plan-list';
@@ -21,7 +21,7 @@ import { useStoreActions } from './use-store-actions';
 const SUBSCRIBER_PLANS = ['lifetime'] as const;
 
 export function PaywallOffer({ onClose }: { onClose: () => void }): ReactElement {
-  const { billing, haptics } = useServices();
+  const { haptics } = useServices();
   const entitlement = useAtomValue(entitlementAtom);
   const hostCount = useAtomValue(hostsAtom).size;
   const { catalogState, reloadCatalog } = useCatalog();
@@ -34,9 +34,7 @@ export function PaywallOffer({ onClose }: { onClose: () => void }): ReactElement
   const selectedPlan = chosenPlan ?? plans.find((plan) => catalog[plan]);
   const product = selectedPlan && catalog[selectedPlan];
   // A subscription on hold can recover by itself, so buying another could charge twice.
-  const holdNotice =
-    entitlement.lapseReason === 'suspended' ? getLicenceNotice(entitlement, billing.storeId) : null;
-  const notice = actions.notice ?? holdNotice;
+  const isSuspended = entitlement.lapseReason === 'suspended';
 
   return (
     <PaywallLayout
@@ -46,7 +44,7 @@ export function PaywallOffer({ onClose }: { onClose: () => void }): ReactElement
           ? 'You already have Pro.\nLifetime can replace your subscription.'
           : `${getHostLimitText(hostCount, FREE_HOST_LIMIT)}\nGo Pro to save as many as you need.`
       }
-      notice={notice && <Notice {...notice} />}
+      notice={actions.notice ? <Notice {...actions.notice} /> : isSuspended && <LicenceNotice />}
       action={
         <>
           {product ? (

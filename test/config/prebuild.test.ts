@@ -113,6 +113,7 @@ describe('the Android project', () => {
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
+      'com.android.vending.BILLING',
     ]);
   });
 

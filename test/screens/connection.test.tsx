@@ -44,6 +44,22 @@ describe('connecting', () => {
     expect(await screen.findByRole('tab', CONNECTED_TAB)).toBeOnTheScreen();
   });
 
+  it('offers the typed username again after a wrong password', async () => {
+    await renderApp({
+      prepare: async (context) => {
+        await storeTrustedHost(context, { id: 'web', username: '', pinned: true });
+        context.services.ssh.configureAllServers({ password: 'rotated' });
+      },
+    });
+    await pressButton(/^web/);
+    await fireEventAsync.changeText(await screen.findByLabelText('Username'), 'root');
+    await pressButton('Continue');
+
+    await pressButton('Enter password');
+
+    expect(await screen.findByLabelText('Username')).toHaveDisplayValue('root');
+  });
+
   it('does not send an empty password', async () => {
     await connectToWeb('web', { password: 'rotated' });
 

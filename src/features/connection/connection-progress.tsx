@@ -2,12 +2,12 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { useLayout } from '@/components/ui/use-layout';
 import { connectionPrompts } from '@/sessions/connection/connection-prompts';
 import type { Session } from '@/sessions/connection/session';
 import { HopList } from './hop-list';
 import { getHopRows } from './hop-rows';
 import { PaneCover } from './pane-cover';
+import { PaneSummary } from './pane-summary';
 import { ServerBanner } from './server-banner';
 
 interface ConnectionProgressProps {
@@ -16,12 +16,12 @@ interface ConnectionProgressProps {
 }
 
 export function ConnectionProgress({ session, onCancel }: ConnectionProgressProps): ReactElement {
-  const { isCompact } = useLayout();
   const request = useAtomValue(connectionPrompts.currentAtom)?.request;
   const currentHop = session.hops.find(({ step }) => step !== 'ready');
   const isPrompting = request !== undefined && request.route.host.id === currentHop?.host.id;
   const hasChangedKey =
     isPrompting && request.type !== 'credential' && request.verdict.status === 'changed';
+  const rows = getHopRows(session, hasChangedKey);
   const bannerHop = session.hops.filter(({ banner }) => banner !== null).at(-1);
 
   const cancelButton = (
@@ -40,12 +40,17 @@ export function ConnectionProgress({ session, onCancel }: ConnectionProgressProp
   // An open prompt shows the banner and has its own Cancel.
   return (
     <PaneCover
-      isTopAligned={isCompact && isPrompting}
+      isTopAligned={isPrompting}
       details={isPrompting ? null : banner}
       footer={isPrompting ? null : cancelButton}
+      summary={
+        <PaneSummary row={rows.find(({ state }) => state !== 'done')}>
+          {!isPrompting && cancelButton}
+        </PaneSummary>
+      }
     >
       <Card className="p-4">
-        <HopList rows={getHopRows(session, hasChangedKey)} />
+        <HopList rows={rows} />
       </Card>
     </PaneCover>
   );

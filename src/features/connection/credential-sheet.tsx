@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { atom, useAtom } from 'jotai';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -27,6 +28,9 @@ const ICONS = {
   challenge: ShieldCheck,
 };
 
+/** By host id. Each attempt asks a host without a saved username again, and offers the last answer. */
+const typedUsernamesAtom = atom<Record<string, string>>({});
+
 interface CredentialSheetProps {
   request: CredentialRequest;
   onSubmit: (answer: CredentialAnswer) => void;
@@ -41,14 +45,21 @@ export function CredentialSheet({
   const { route, question, rejectedKeyName } = request;
   const form = getCredentialForm(request);
   const { fields, saveLabel } = form;
+  const [typedUsernames, setTypedUsernames] = useAtom(typedUsernamesAtom);
+  const isUsername = question.type === 'username';
+  const initialText = isUsername ? (typedUsernames[route.host.id] ?? '') : '';
   const { control, handleSubmit, setFocus } = useForm<SignInForm>({
     resolver: zodResolver(SIGN_IN_FORM_SCHEMAS[question.type]),
-    defaultValues: { answers: fields.map(() => ({ text: '' })), shouldSave: false },
+    defaultValues: { answers: fields.map(() => ({ text: initialText })), shouldSave: false },
   });
   const submitForm = (): void => {
-    void handleSubmit(({ answers, shouldSave }) =>
-      onSubmit({ values: answers.map(({ text }) => text), shouldSave }),
-    )();
+    void handleSubmit(({ answers, shouldSave }) => {
+      const values = answers.map(({ text }) => text);
+      if (isUsername) {
+        setTypedUsernames({ ...typedUsernames, [route.host.id]: values[0] ?? '' });
+      }
+      onSubmit({ values, shouldSave });
+    })();
   };
 
   return (

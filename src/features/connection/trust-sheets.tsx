@@ -88,7 +88,7 @@ export function ChangedIdentitySheet({
     <Sheet
       title={title}
       titleTone="destructive"
-      subtitle={`${getHostName(route.host)} · ${formatRoute(route)}`}
+      subtitle={[route.host.label, formatRoute(route)].filter(Boolean).join(' · ')}
       leading={<IconTile icon={ShieldAlert} color={TILE_COLORS.red} size={48} />}
       onClose={onCancel}
       footer={

@@ -39,8 +39,8 @@ export function TerminalFrame({ sessionId, tab, isActive }: PaneProps): ReactEle
       {isFramed && session && (
         <PaneHeader session={session} tab={tab} receivesBroadcast={receivesBroadcast} />
       )}
-      {/* The red handle lies over a pane without a frame, and the padding keeps text clear. */}
-      <View collapsable={false} className={isFramed ? 'flex-1 pl-0' : 'flex-1 pl-2'}>
+      {/* In a small window the red handle lies over the pane, and the padding keeps text clear. */}
+      <View collapsable={false} className={isSmall ? 'flex-1 pl-2' : 'flex-1 pl-0'}>
         <TerminalPane
           sessionId={sessionId}
           isActive={isActive}

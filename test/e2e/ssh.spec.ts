@@ -1,14 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { SshServer } from '../../dev/servers/ssh-server';
 import { storeServerHost } from '../engine/support/server-hosts';
 import { expect, test } from './support/fixtures';
 import { addHost } from './support/hosts';
 import { generateKey } from './support/keys';
 import { getTerminal } from './support/terminal';
-
-function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/tools';
 
 function getHostFields({ name, address, port, username }: SshServer) {
   return { label: name, address, port, username };

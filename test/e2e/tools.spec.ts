@@ -13,8 +13,8 @@ import { expect, test } from './support/fixtures';
 import { chooseMenuAction } from './support/hosts';
 import { generateKey } from './support/keys';
 import { getTerminal } from './support/terminal';
-import { getButton, openSnippets, toggleTypeInAllPanes } from './support/tools';
-import { splitActivePane } from './support/workspace';
+import { getButton, openSnippets } from './support/tools';
+import { chooseMoreAction, splitActivePane } from './support/workspace';
 
 /** Starts `web`, which signs in with a password, behind `bastion`. */
 async function startServers(servers: ServerGroup, webOptions: SshServerOptions = {}) {
@@ -136,7 +136,7 @@ test('typing reaches every pane until the toggle is off', async ({ page, openApp
   await splitActivePane(page, 'horizontally');
   await second.waitForText(web.prompt.trim());
 
-  await toggleTypeInAllPanes(page);
+  await chooseMoreAction(page, 'Type in all panes');
   await expect(page.getByText('Typing in all panes')).toHaveCount(2);
   await second.run('count=41');
   await getButton(page, 'Stop typing in all panes').click();

@@ -5,6 +5,7 @@ import { saveKnownHost } from '@/state/trust';
 import { createFakePrivateKey } from '../../dev/key-tool.fake';
 import { getFakeHostKey, type FakeServerConfig } from '../../dev/ssh-server.fake';
 import { expect, test } from '../e2e/support/fixtures';
+import { pressButton } from '../e2e/support/press-button';
 import { getTerminal } from '../e2e/support/terminal';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { storeHost } from '../support/store-host';
@@ -43,6 +44,8 @@ async function storeHosts(context: AppContext): Promise<void> {
     privateKey: createFakePrivateKey({ passphrase: 'phrase' }),
     hasPassphrase: true,
   });
+  await storeHost(context, { id: 'other-client', address: CONTROL_ADDRESS });
+  await storeHost(context, { id: 'orphan', jumpHostId: 'deleted' });
 }
 
 async function configureServer(page: Page, address: string, config: Partial<FakeServerConfig>) {
@@ -50,10 +53,6 @@ async function configureServer(page: Page, address: string, config: Partial<Fake
     (server) => window.fairlead.services.ssh.configureServer(server.address, server.config),
     { address, config },
   );
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function captureWithText(page: Page, text: string, name: string): Promise<void> {
@@ -108,6 +107,17 @@ test('password, code and the closed banner', async ({ page }) => {
   await getTerminal(page).waitForText('blocked');
   await page.evaluate(() => window.fairlead.services.ssh.dropNetwork());
   await captureWithText(page, 'Connection closed', 'closed');
+});
+
+test('an address that another route trusts, and a deleted jump host', async ({ page }) => {
+  await configureServer(page, CONTROL_ADDRESS, { hostKeyVersion: 1 });
+  await pressButton(page, /^other-client/);
+  await captureWithText(page, 'on another route', 'trust-other-route');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^orphan/);
+  await captureWithText(page, 'has been deleted', 'jump-host-missing');
 });
 
 test('first use, username and passphrase', async ({ page }) => {

@@ -2,17 +2,11 @@ import type { Page } from '@playwright/test';
 import { DeviceInput } from '../e2e/support/device-input';
 import { expect, test } from '../e2e/support/fixtures';
 import { getTerminal, getTerminals } from '../e2e/support/terminal';
-import { getBox, splitActivePane } from '../e2e/support/workspace';
+import { getBox, openTerminal, splitActivePane } from '../e2e/support/workspace';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { capture } from './support/capture';
 
 test.use({ hasTouch: true });
-
-async function runCommands(page: Page, ...commands: string[]): Promise<void> {
-  for (const command of commands) {
-    await getTerminal(page).run(command);
-  }
-}
 
 /** Returns a point near the start of the second row. */
 async function getOutputPoint(page: Page): Promise<{ x: number; y: number }> {
@@ -22,12 +16,11 @@ async function getOutputPoint(page: Page): Promise<{ x: number; y: number }> {
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp({ path: '/hosts', seed: (context) => storeTrustedHost(context, { id: 'web-01' }) });
-  await page.getByRole('button', { name: /^web-01/ }).click();
-  await getTerminal(page).waitForText('$');
+  await openTerminal(page, 'web-01');
 });
 
 test('selection and find', async ({ page }) => {
-  await runCommands(page, 'systemctl status nginx', 'git log --oneline -3');
+  await getTerminal(page).runCommands('systemctl status nginx', 'git log --oneline -3');
   const device = await DeviceInput.connect(page);
   await device.touch('touchStart', [await getOutputPoint(page)]);
   await expect(getTerminal(page).frame.locator('.selection-handle').first()).toBeVisible();
@@ -53,7 +46,7 @@ test('find in a narrow pane', async ({ page }) => {
 
 test('confirmations', async ({ page }) => {
   // The command must fit one row at every size, so that the link is on the second.
-  await runCommands(page, 'echo https://example.com');
+  await getTerminal(page).runCommands('echo https://example.com');
   await getTerminal(page).waitForText(/^https/m);
   await (await DeviceInput.connect(page)).tap(await getOutputPoint(page));
   await expect(page.getByRole('button', { name: 'Open link' })).toBeVisible();

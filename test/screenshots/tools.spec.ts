@@ -4,14 +4,9 @@ import { storeTrustedHost } from '../support/fake-hosts';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseMenuAction } from '../e2e/support/hosts';
 import { getTerminal } from '../e2e/support/terminal';
-import { getButton, openSnippets, toggleTypeInAllPanes } from '../e2e/support/tools';
-import { splitActivePane } from '../e2e/support/workspace';
+import { getButton, openSnippets } from '../e2e/support/tools';
+import { chooseMoreAction, openTerminal, splitActivePane } from '../e2e/support/workspace';
 import { capture } from './support/capture';
-
-async function openTerminal(page: Page): Promise<void> {
-  await getButton(page, /^web-01/).click();
-  await getTerminal(page).waitForText('$');
-}
 
 function configureServers(page: Page, config: Partial<FakeServerConfig>): Promise<void> {
   return page.evaluate(
@@ -22,12 +17,12 @@ function configureServers(page: Page, config: Partial<FakeServerConfig>): Promis
 
 test('snippets', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample', path: '/hosts' });
-  await openTerminal(page);
+  await openTerminal(page, 'web-01');
   const list = await openSnippets(page);
   await expect(list.getByText('Disk space')).toBeVisible();
   await capture(page, 'snippets-list');
 
-  await getButton(list.getByRole('group', { name: 'Deployed version' }), 'Edit').click();
+  await getButton(list, 'Edit Deployed version').click();
   await capture(page, 'snippets-editor');
 
   await getButton(page, 'Delete snippet').click();
@@ -37,9 +32,17 @@ test('snippets', async ({ page, openApp }) => {
   await capture(page, 'snippets-no-results');
 });
 
+test('snippets in Settings', async ({ page, openApp }) => {
+  await openApp({ scenario: 'sample', path: '/settings' });
+  await getButton(page, 'Terminal').click();
+  await getButton(page, /^Snippets/).click();
+  await expect(page.getByText('Disk space')).toBeVisible();
+  await capture(page, 'snippets-settings');
+});
+
 test('no snippets', async ({ page, openApp }) => {
   await openApp({ path: '/hosts', seed: (context) => storeTrustedHost(context, { id: 'web-01' }) });
-  await openTerminal(page);
+  await openTerminal(page, 'web-01');
   await openSnippets(page);
   await capture(page, 'snippets-empty');
 
@@ -51,10 +54,10 @@ test('no snippets', async ({ page, openApp }) => {
 
 test('typing in all panes', async ({ page, openApp }) => {
   await openApp({ scenario: 'sample', path: '/hosts' });
-  await openTerminal(page);
+  await openTerminal(page, 'web-01');
   await splitActivePane(page, 'horizontally');
   await getTerminal(page, 1).waitForText('$');
-  await toggleTypeInAllPanes(page);
+  await chooseMoreAction(page, 'Type in all panes');
   await getTerminal(page, 1).run('df -h /');
   await getTerminal(page, 0).waitForText('Filesystem');
   await capture(page, 'workspace-type-in-all-panes');

@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
 import type { AppContext } from '@/state/app-context';
 import { expect, test } from '../e2e/support/fixtures';
+import { pressButton } from '../e2e/support/press-button';
 import { getTerminal } from '../e2e/support/terminal';
-import { getKeyBar, splitActivePane } from '../e2e/support/workspace';
+import { chooseMoreAction, getKeyBar, splitActivePane } from '../e2e/support/workspace';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { capture } from './support/capture';
 
@@ -12,18 +12,6 @@ async function storeHosts(context: AppContext): Promise<void> {
   const bastion = await storeTrustedHost(context, { id: 'bastion', iconRef: 'logo:debian' });
   await storeTrustedHost(context, { id: 'web-01', iconRef: 'logo:ubuntu' }, [bastion]);
   await storeTrustedHost(context, { id: 'db', label: LONG_NAME, iconRef: 'logo:postgresql' });
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function runCommands(page: Page, index: number, commands: string[]): Promise<void> {
-  const terminal = getTerminal(page, index);
-  await terminal.waitForText('$');
-  for (const command of commands) {
-    await terminal.run(command);
-  }
 }
 
 test.beforeEach(async ({ openApp }) => {
@@ -40,7 +28,11 @@ test('no sessions', async ({ page }) => {
 
 test('one terminal, its key bar and its menus', async ({ page }) => {
   await pressButton(page, /^web-01/);
-  await runCommands(page, 0, ['systemctl status nginx', 'ls /srv/app', 'git log --oneline -3']);
+  await getTerminal(page, 0).runCommands(
+    'systemctl status nginx',
+    'ls /srv/app',
+    'git log --oneline -3',
+  );
   await getKeyBar(page).getByLabel('ctrl').click();
   await capture(page, 'workspace-terminal');
 
@@ -58,19 +50,18 @@ test('one terminal, its key bar and its menus', async ({ page }) => {
 
 test('splits and several tabs', async ({ page }) => {
   await pressButton(page, /^Harbor Dental/);
-  await runCommands(page, 0, []);
-  await pressButton(page, 'More');
-  await pressButton(page, 'New tab');
+  await getTerminal(page).waitForText('$');
+  await chooseMoreAction(page, 'New tab');
   await pressButton(page, /^web-01/);
-  await runCommands(page, 1, ['systemctl status nginx', 'df -h /']);
+  await getTerminal(page, 1).runCommands('systemctl status nginx', 'df -h /');
 
   await pressButton(page, 'Split');
   await capture(page, 'workspace-split-menu');
   await pressButton(page, 'Another host, side by side…');
   await pressButton(page, /^Harbor Dental/);
-  await runCommands(page, 2, ['uptime']);
+  await getTerminal(page, 2).runCommands('uptime');
   await splitActivePane(page, 'horizontally');
-  await runCommands(page, 3, ['tail -f pihole.log', 'exit']);
+  await getTerminal(page, 3).runCommands('tail -f pihole.log', 'exit');
   await expect(page.getByText('Connection closed')).toBeVisible();
   await getTerminal(page, 1).focus();
   await capture(page, 'workspace-splits');
@@ -78,4 +69,26 @@ test('splits and several tabs', async ({ page }) => {
   await pressButton(page, 'Maximise pane');
   await pressButton(page, /^(Show|Hide) host list$/);
   await capture(page, 'workspace-handle-toggled');
+});
+
+test('four panes, one of which fails', async ({ page }) => {
+  await pressButton(page, /^web-01/);
+  await getTerminal(page).runCommands('uptime');
+  await splitActivePane(page, 'vertically');
+  await splitActivePane(page, 'horizontally');
+  await getTerminal(page, 2).waitForText('$');
+  await getTerminal(page).focus();
+  await page.evaluate(() => window.fairlead.services.ssh.configureAllServers({ fault: 'refused' }));
+  await pressButton(page, 'Split');
+  await pressButton(page, 'Another host, stacked…');
+  await pressButton(page, /^Harbor Dental/);
+  await expect(page.getByText('Connection refused')).toBeVisible();
+  await capture(page, 'workspace-failed-pane');
+
+  await pressButton(page, 'Split');
+  await capture(page, 'workspace-split-limit');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Close tab');
+  await capture(page, 'workspace-close-tab');
 });

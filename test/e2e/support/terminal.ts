@@ -9,6 +9,8 @@ export interface TerminalDriver {
   press(key: string): Promise<void>;
   /** Types `command` and presses Enter. */
   run(command: string): Promise<void>;
+  /** Waits for a prompt, then runs each command. */
+  runCommands(...commands: string[]): Promise<void>;
   /** Returns the visible rows, one line each, without trailing blanks. */
   readText(): Promise<string>;
   waitForText(expected: string | RegExp): Promise<void>;
@@ -41,6 +43,12 @@ export function getTerminal(page: Page, index = 0): TerminalDriver {
     async run(command) {
       await terminal.type(command);
       await page.keyboard.press('Enter');
+    },
+    async runCommands(...commands) {
+      await terminal.waitForText('$');
+      for (const command of commands) {
+        await terminal.run(command);
+      }
     },
     async readText() {
       return (await frame.getByRole('document', { name: 'Terminal screen' }).textContent()) ?? '';

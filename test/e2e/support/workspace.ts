@@ -1,4 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
+import { getTerminal } from './terminal';
+
+/** Taps the host's row and waits for the shell's prompt in the first terminal. */
+export async function openTerminal(page: Page, hostName: string): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(`^${hostName}`) }).click();
+  await getTerminal(page).waitForText('$');
+}
+
+/** Chooses an action in the More menu of the tab strip. */
+export async function chooseMoreAction(page: Page, title: string): Promise<void> {
+  await page.getByRole('button', { name: 'More', exact: true }).last().click();
+  await page.getByRole('dialog').getByText(title, { exact: true }).click();
+}
 
 export function getKeyBar(page: Page): Locator {
   return page.getByRole('toolbar', { name: 'Key bar' });

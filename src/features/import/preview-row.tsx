@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HostRow } from '@/components/host-row';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { CardSegment } from '@/components/ui/card-segment';
+import { Checkmark } from '@/components/ui/checkmark';
 import { mergeClasses } from '@/components/ui/class-names';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
@@ -13,7 +13,6 @@ import { formatFolderPath } from '@/domain/folder-hierarchy';
 import { getHostSubtitle } from '@/domain/host-subtitle';
 import { UNNAMED_KEY_NAME } from '@/domain/import/backup-contents';
 import { toggleHost } from '@/domain/import/host-selection';
-import { useTheme } from '@/theme/theme-context';
 import { KeyPickerRow } from '../keys/key-picker-row';
 import type { DetailContent, PreviewContent, PreviewItem } from './preview-items';
 import type { ImportPreview } from './use-import-preview';
@@ -109,20 +108,6 @@ function RowContent({ item, preview }: PreviewProps<PreviewContent>): ReactEleme
     case 'detail':
       return <DetailRow content={item} />;
   }
-}
-
-function Checkmark({ isChecked }: { isChecked: boolean }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      className={mergeClasses(
-        'h-6 w-6 items-center justify-center rounded-full border-2',
-        isChecked ? 'border-primary bg-primary' : 'border-muted',
-      )}
-    >
-      {isChecked && <Check size={15} strokeWidth={3} color={colors.onPrimary} />}
-    </View>
-  );
 }
 
 function DetailRow({ content }: { content: DetailContent }): ReactElement {

@@ -49,6 +49,7 @@ export function formatTransferSummary(summary: TransferSummary): string {
     formatPart(summary.failed, 'failed'),
     formatPart(summary.queued, 'waiting'),
     formatPart(summary.done, 'done'),
+    formatPart(summary.skipped, 'skipped'),
     formatPart(summary.cancelled, 'cancelled'),
   );
 }

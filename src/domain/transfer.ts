@@ -24,7 +24,8 @@ export interface Transfer {
   errorText: string | null;
 }
 
-export type TransferSummary = Record<TransferState, number>;
+/** `cancelled` excludes the transfers that are counted as `skipped`. */
+export type TransferSummary = Record<TransferState | 'skipped', number>;
 
 export function isTransferActive({ state }: Pick<Transfer, 'state'>): boolean {
   return state === 'queued' || state === 'running';
@@ -36,9 +37,9 @@ export function getSecondsLeft({ bytesTotal, bytesDone, bytesPerSecond }: Transf
 }
 
 export function summarizeTransfers(transfers: readonly Transfer[]): TransferSummary {
-  const summary = { queued: 0, running: 0, done: 0, failed: 0, cancelled: 0 };
-  for (const { state } of transfers) {
-    summary[state] += 1;
+  const summary = { queued: 0, running: 0, done: 0, failed: 0, cancelled: 0, skipped: 0 };
+  for (const { state, isSkipped } of transfers) {
+    summary[state === 'cancelled' && isSkipped ? 'skipped' : state] += 1;
   }
   return summary;
 }

@@ -12,7 +12,7 @@ import {
   goToPath,
   pressSheetButton,
 } from '../e2e/support/sftp';
-import { capture } from './support/capture';
+import { capture, captureWithText } from './support/capture';
 
 const ADDRESS = '10.0.4.11';
 const LONG_NAME = 'Harbor Dental quarterly patient reporting export (final, reviewed) 2026-Q4.csv';
@@ -22,11 +22,6 @@ async function configureServer(page: Page, config: Partial<FakeServerConfig>): P
     (server) => window.fairlead.services.ssh.configureServer(server.address, server.config),
     { address: ADDRESS, config },
   );
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, `sftp-${name}`);
 }
 
 async function openAppDirectory(page: Page): Promise<{ device: Locator; server: Locator }> {
@@ -61,49 +56,49 @@ test('transfers and a drag', async ({ page }) => {
     window.fairlead.services.fileSystem.tree.freeByteCount = 1_000_000;
   });
   await chooseFileAction(server, 'dump.sql.gz', 'Download');
-  await captureWithText(page, 'already exists', 'conflict');
+  await captureWithText(page, 'already exists', 'sftp-conflict');
   await pressSheetButton(page, 'Replace');
   await expect(page.getByText('1 failed')).toBeVisible();
   await chooseFileAction(device, 'release-2.8.tar.gz', 'Upload');
 
   await getFileRow(server, 'config').scrollIntoViewIfNeeded();
   await dragRowOver(getFileRow(device, 'nginx.conf'), getFileRow(server, 'config'));
-  await captureWithText(page, 'Upload to config', 'drag');
+  await captureWithText(page, 'Upload to config', 'sftp-drag');
 
   await configureServer(page, { hasPosixRename: false });
   await page.mouse.up();
   await pressSheetButton(page, 'Replace');
-  await captureWithText(page, 'can’t be replaced safely', 'overwrite');
+  await captureWithText(page, 'can’t be replaced safely', 'sftp-overwrite');
   await pressSheetButton(page, 'Skip');
 
   const queueBar = page.getByRole('button', { name: /^Transfers/ });
   if (await queueBar.isVisible()) {
     await queueBar.click();
   }
-  await captureWithText(page, /s left|min left/, 'queue');
+  await captureWithText(page, /s left|min left/, 'sftp-queue');
 });
 
 test('selection, menus and permissions', async ({ page }) => {
   const { server } = await openAppDirectory(page);
   await hideHostList(page);
   await server.getByRole('button', { name: 'More' }).click();
-  await captureWithText(page, 'Sort by…', 'folder-menu');
+  await captureWithText(page, 'Sort by…', 'sftp-folder-menu');
   await pressSheetButton(page, 'Cancel');
 
   await getFileRow(server, 'deploy.sh').click();
-  await captureWithText(page, 'Copy path', 'file-menu');
+  await captureWithText(page, 'Copy path', 'sftp-file-menu');
   await pressSheetButton(page, 'Permissions');
-  await captureWithText(page, 'Others', 'permissions');
+  await captureWithText(page, 'Others', 'sftp-permissions');
   await pressSheetButton(page, 'Cancel');
 
   await server.getByRole('button', { name: 'Select' }).click();
   await getFileRow(server, 'logs').click();
   await getFileRow(server, 'current').click();
-  await captureWithText(page, '2 selected', 'selection');
+  await captureWithText(page, '2 selected', 'sftp-selection');
 
   await server.getByRole('button', { name: 'More for selection' }).click();
   await pressSheetButton(page, 'Delete');
-  await captureWithText(page, 'for good', 'delete');
+  await captureWithText(page, 'for good', 'sftp-delete');
 });
 
 test('empty, denied, filtered and disconnected', async ({ page }) => {
@@ -116,7 +111,7 @@ test('empty, denied, filtered and disconnected', async ({ page }) => {
   await hideHostList(page);
   await choosePaneAction(server, 'Filter');
   await page.getByRole('searchbox', { name: 'Filter by name' }).fill('re');
-  await captureWithText(page, 'Harbor Dental', 'filter');
+  await captureWithText(page, 'Harbor Dental', 'sftp-filter');
 
   await goToPath(server, '/var/log');
   await getFileRow(server, 'private').click();
@@ -124,11 +119,11 @@ test('empty, denied, filtered and disconnected', async ({ page }) => {
   await page.getByLabel('Name', { exact: true }).last().fill('Archive');
   await page.keyboard.press('Enter');
   await getFileRow(device, 'Archive').click();
-  await captureWithText(page, 'This folder is empty', 'empty-denied');
+  await captureWithText(page, 'This folder is empty', 'sftp-empty-denied');
 
   await goToPath(server, '/srv/app');
   await page.evaluate(() => window.fairlead.services.ssh.dropNetwork());
-  await captureWithText(page, 'Connection closed', 'closed');
+  await captureWithText(page, 'Connection closed', 'sftp-closed');
 });
 
 test('a slow directory', async ({ page }) => {
@@ -136,20 +131,20 @@ test('a slow directory', async ({ page }) => {
   await hideHostList(page);
   await configureServer(page, { sftpDelayMs: 600_000 });
   await getFileRow(server, 'logs').click();
-  await captureWithText(page, 'Loading…', 'loading');
+  await captureWithText(page, 'Loading…', 'sftp-loading');
 });
 
 test('sorting, a wrong path and a conflict in a batch', async ({ page }) => {
   const { server } = await openAppDirectory(page);
   await hideHostList(page);
   await choosePaneAction(server, 'Sort by');
-  await captureWithText(page, 'A to Z', 'sort');
+  await captureWithText(page, 'A to Z', 'sftp-sort');
   await pressSheetButton(page, 'Cancel');
 
   await choosePaneAction(server, 'Go to path');
   await page.getByLabel('Path', { exact: true }).fill('/srv/ap');
   await page.keyboard.press('Enter');
-  await captureWithText(page, 'wasn’t found', 'path-error');
+  await captureWithText(page, 'wasn’t found', 'sftp-path-error');
   await pressSheetButton(page, 'Cancel');
 
   await page.evaluate(() => {
@@ -159,11 +154,11 @@ test('sorting, a wrong path and a conflict in a batch', async ({ page }) => {
   await server.getByRole('button', { name: 'Select' }).click();
   await server.getByRole('button', { name: 'All', exact: true }).click();
   await server.getByRole('button', { name: 'Download' }).click();
-  await captureWithText(page, 'Apply to all', 'conflict-batch');
+  await captureWithText(page, 'Apply to all', 'sftp-conflict-batch');
 });
 
 test('a server without SFTP', async ({ page }) => {
   await configureServer(page, { hasSftp: false });
   await connectSftp(page, 'web-01');
-  await captureWithText(page, 'Try again', 'unavailable');
+  await captureWithText(page, 'Try again', 'sftp-unavailable');
 });

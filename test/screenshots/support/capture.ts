@@ -40,3 +40,13 @@ export async function capture(page: Page, name: string): Promise<void> {
   });
   expect.soft(await listUnnamedControls(page), `unnamed controls in ${name}`).toEqual([]);
 }
+
+/** Waits for `text` in the topmost layer that has it, and then calls `capture`. */
+export async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await capture(page, name);
+}

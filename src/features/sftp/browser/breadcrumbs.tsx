@@ -9,9 +9,16 @@ import { DOCUMENTS_TITLE } from './directory-title';
 import type { FileBrowser } from './use-file-browser';
 
 const LABEL_PADDING = 4;
+/** In a narrow pane, a long host name leaves space for a path such as /home/deploy. */
+const MAX_WIDTHS = { narrowTitle: 112, other: 220 };
+
+interface BreadcrumbsProps {
+  browser: FileBrowser;
+  isWide: boolean;
+}
 
 /** The path of a pane, scrolled so that the current directory shows. */
-export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement {
+export function Breadcrumbs({ browser, isWide }: BreadcrumbsProps): ReactElement {
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -44,8 +51,11 @@ export function Breadcrumbs({ browser }: { browser: FileBrowser }): ReactElement
               disabled={browser.directory === null}
               hitSlop={6}
               onPress={() => browser.openDirectory(path)}
-              className="min-h-11 min-w-8 max-w-[220px] items-center justify-center active:opacity-60"
-              style={{ paddingHorizontal: LABEL_PADDING }}
+              className="min-h-11 min-w-8 items-center justify-center active:opacity-60"
+              style={{
+                paddingHorizontal: LABEL_PADDING,
+                maxWidth: index === 0 && !isWide ? MAX_WIDTHS.narrowTitle : MAX_WIDTHS.other,
+              }}
             >
               <Text
                 numberOfLines={1}

@@ -43,7 +43,7 @@ export function PaneToolbar(props: PaneToolbarProps): ReactElement {
       <View>
         <Icon size={19} color={colors.muted} />
       </View>
-      <Breadcrumbs browser={browser} />
+      <Breadcrumbs browser={browser} isWide={isWide} />
       {hasActions && isWide && (
         <>
           <IconButton

@@ -67,6 +67,8 @@ export function ConflictSheet({
       ? DOCUMENTS_TITLE
       : getBaseName(destinationDirectory);
   const existingName = request.isPartFile ? getPartName(name) : name;
+  // The date of a directory or of a partial download says nothing about which content is newer.
+  const areVersions = source.type === 'file' && existing.type === 'file' && !request.isPartFile;
   const explanation = getExplanation(request);
 
   return (
@@ -87,13 +89,13 @@ export function ConflictSheet({
           title="Existing"
           name={existingName}
           version={existing}
-          isNewer={!request.isPartFile && isNewerThan(existing, source)}
+          isNewer={areVersions && isNewerThan(existing, source)}
         />
         <VersionRow
           title={`From ${isUpload ? deviceName : hostName}`}
           name={name}
           version={source}
-          isNewer={!request.isPartFile && isNewerThan(source, existing)}
+          isNewer={areVersions && isNewerThan(source, existing)}
         />
       </Card>
       {explanation !== null && (

@@ -17,13 +17,13 @@ interface QueueActionsProps {
 /** The buttons that apply to the whole queue. A single transfer has its own Cancel and Retry. */
 export function QueueActions({ sessionId, summary, variant }: QueueActionsProps): ReactElement {
   const context = useAppContext();
-  const { queued, running, done, failed, cancelled } = summary;
+  const { queued, running, done, failed, cancelled, skipped } = summary;
   const actions = [
     { title: 'Retry failed', isShown: failed > 1, onPress: retryFailedTransfers },
     { title: 'Cancel all', isShown: queued + running > 1, onPress: cancelAllTransfers },
     {
       title: 'Clear finished',
-      isShown: done + failed + cancelled > 0,
+      isShown: done + failed + cancelled + skipped > 0,
       onPress: clearFinishedTransfers,
     },
   ];

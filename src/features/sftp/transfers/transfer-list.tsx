@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/components/ui/card';
-import type { Transfer, TransferState } from '@/domain/transfer';
+import type { Transfer } from '@/domain/transfer';
+import { sortTransfers } from './sort-transfers';
 import { TransferRow } from './transfer-row';
 
-/** What needs attention comes first, so a long queue needs no scrolling. */
-const STATE_ORDER: TransferState[] = ['running', 'failed', 'queued', 'done', 'cancelled'];
 const MIN_ROW_HEIGHT = 48;
 
 interface TransferListProps {
@@ -25,7 +24,7 @@ export function TransferList(props: TransferListProps): ReactElement {
   return (
     <View className="shrink" style={{ height }}>
       <FlashList
-        data={STATE_ORDER.flatMap((state) => transfers.filter((item) => item.state === state))}
+        data={sortTransfers(transfers)}
         keyExtractor={(transfer) => transfer.id}
         maintainVisibleContentPosition={{ disabled: true }}
         onContentSizeChange={(_width, contentHeight) => setRowsHeight(contentHeight)}

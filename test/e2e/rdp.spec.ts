@@ -8,12 +8,9 @@ import { storeServerHost } from '../engine/support/server-hosts';
 import { storeDesktopHost } from '../support/desktop-sessions';
 import { DeviceInput } from './support/device-input';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/press-button';
 
 test.use({ viewport: { width: 800, height: 600 }, deviceScaleFactor: 2, hasTouch: true });
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function storeHost(context: AppContext, server: RdpServer, jumpHostId: string | null = null) {
   const { address, port, username, password } = server;

@@ -6,6 +6,9 @@ import type { TextTone } from '@/components/ui/text';
 import { useLayout } from '@/components/ui/use-layout';
 import { useTheme } from '@/theme/theme-context';
 
+/** In a narrower window, eight buttons of full width would push the last one out of view. */
+const FULL_BUTTON_MIN_WINDOW_WIDTH = 375;
+
 interface ToolbarButtonProps {
   /** The accessible name. */
   label: string;
@@ -27,6 +30,7 @@ export function ToolbarButton({
   children,
 }: ToolbarButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { width } = useLayout();
   return (
     <Pressable
       role="button"
@@ -34,7 +38,8 @@ export function ToolbarButton({
       aria-expanded={isExpanded}
       onPress={() => onPress()}
       className={mergeClasses(
-        'h-11 min-w-11 select-none flex-row items-center justify-center gap-2 rounded-full px-1 active:bg-foreground/10',
+        'h-11 select-none flex-row items-center justify-center gap-2 rounded-full px-1 active:bg-foreground/10',
+        width < FULL_BUTTON_MIN_WINDOW_WIDTH ? 'min-w-10' : 'min-w-11',
         Icon && children ? 'px-3.5' : null,
         isExpanded && 'bg-primary/15',
       )}

@@ -137,6 +137,20 @@ test('a host that an Include can change starts unselected', async ({ page, openA
   await expect(page.getByRole('checkbox', { name: /^web/ })).not.toBeChecked();
 });
 
+test('unlocking Pro leaves a host that an Include can change unselected', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await previewFile(page, 'config', 'Host nas db\n  User ana\nHost web\n  Include routes\n');
+
+  await pressButton(page, 'Unlock Pro');
+  await pressPaywallButton(page, /^Subscribe/);
+  await pressPaywallButton(page, 'Done');
+
+  await expect(page.getByRole('checkbox', { name: /^web/ })).not.toBeChecked();
+});
+
 test('unlocking Pro continues the import', async ({ page, openApp }) => {
   await openApp();
   await previewFile(page, 'hosts.csv', CSV_TEXT);

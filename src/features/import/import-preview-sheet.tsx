@@ -9,6 +9,7 @@ import { useToast } from '@/components/ui/toast';
 import { useFailureToast } from '@/components/ui/use-failure-toast';
 import { formatCount } from '@/domain/count-text';
 import { listImportRecords } from '@/domain/import/import-records';
+import { requestProUpgrade } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { importBackup } from '@/state/backup';
 import { FREE_HOST_LIMIT } from '@/state/host-limit';
@@ -107,11 +108,18 @@ export function ImportPreviewSheet({ file, onClose }: ImportPreviewSheetProps): 
               : 'There’s no room for more. Unlock Pro, or delete a host first.'
           }
         >
-          <NoticeButton
-            title="Unlock Pro and import all"
-            disabled={isImporting}
-            onPress={() => void importHosts(new Set(plan.newHosts.keys()))}
-          />
+          {file.uncertainHostIds.size > 0 ? (
+            <NoticeButton
+              title="Unlock Pro"
+              onPress={() => void requestProUpgrade(context, 'hostLimit')}
+            />
+          ) : (
+            <NoticeButton
+              title="Unlock Pro and import all"
+              disabled={isImporting}
+              onPress={() => void importHosts(new Set(plan.newHosts.keys()))}
+            />
+          )}
         </Notice>
       )}
     </PreviewSummary>

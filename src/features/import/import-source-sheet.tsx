@@ -41,7 +41,6 @@ export function ImportSourceSheet({ onRead, onClose }: ImportSourceSheetProps): 
       onClose={onClose}
       footer={
         <ButtonStack>
-          {' '}
           <Button
             title="Choose from Files"
             icon={FolderOpen}

@@ -23,6 +23,8 @@ const NATIVE_LIBRARIES = [
 ];
 
 interface Manifest {
+  name: string;
+  author?: string | { name: string };
   license?: string;
   dependencies?: Record<string, string>;
   devDependencies?: Record<string, string>;
@@ -39,6 +41,13 @@ function readLicenceText(directory: string): string {
     .join('\n\n');
 }
 
+/** For a package that ships no licence file: its author and the standard terms of its licence. */
+function createStandardText({ name, author, license = '' }: Manifest): string {
+  const authorName = typeof author === 'object' ? author.name : author?.replace(/ [<(].*/, '');
+  const terms = readFileSync(`assets/licences/${license.toLowerCase()}.txt`, 'utf8').trim();
+  return `Copyright (c) ${authorName ?? `the authors of ${name}`}\n\n${terms}`;
+}
+
 function collectPackageNotices(): LicenceNotice[] {
   const { dependencies = {}, devDependencies = {} } = readManifest('.');
   const names = new Set([
@@ -53,7 +62,8 @@ function collectPackageNotices(): LicenceNotice[] {
       continue;
     }
     const manifest = readManifest(directory);
-    notices.push({ name, licence: manifest.license ?? '', text: readLicenceText(directory) });
+    const text = readLicenceText(directory) || createStandardText(manifest);
+    notices.push({ name, licence: manifest.license ?? '', text });
     Object.keys(manifest.dependencies ?? {}).forEach((dependency) => names.add(dependency));
   }
   return notices.sort((first, second) => first.name.localeCompare(second.name));

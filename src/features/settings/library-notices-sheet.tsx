@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { Divider } from '@/components/ui/card';
+import { CardSegment } from '@/components/ui/card-segment';
 import { EditorSheet } from '@/components/ui/editor-sheet';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -15,21 +15,25 @@ export function LibraryNoticesSheet({ onClose }: { onClose: () => void }): React
         <FlashList
           data={notices}
           keyExtractor={(notice) => notice.name}
-          ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => (
-            <Row
-              hasChevron
-              title={item.name}
-              value={item.licence}
-              onPress={() => setOpenNotice(item)}
-            />
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+          renderItem={({ item, index }) => (
+            <CardSegment index={index} rowCount={notices.length}>
+              {' '}
+              <Row
+                hasChevron
+                title={item.name}
+                value={item.licence}
+                onPress={() => setOpenNotice(item)}
+                className="rounded-button px-2.5"
+              />
+            </CardSegment>
           )}
         />
       </EditorSheet>
       {openNotice && (
         <EditorSheet title={openNotice.name} onClose={() => setOpenNotice(null)}>
           <Text selectable variant="footnote">
-            {openNotice.text || `Licensed under ${openNotice.licence}.`}
+            {openNotice.text}
           </Text>
         </EditorSheet>
       )}

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import { createStore } from 'jotai';
 
 import type { AppContext } from '@/state/app-context';
 
-import type { FakeServices } from '../../../dev/fake-services';
-import { createTestContext } from '../../support/test-context';
+import { createFakeServices, type FakeServices } from '../../../dev/fake-services';
 
 declare global {
   interface Window {
@@ -25,12 +25,12 @@ export interface OpenAppOptions {
 }
 
 async function seedStorage(page: Page, scenario: string, seed: Seed): Promise<void> {
-  const context = createTestContext();
-  await seed(context);
+  const services = createFakeServices();
+  await seed({ store: createStore(), services });
   // The names of the BrowserMaps in dev/browser-entry.ts.
   const maps = {
-    [`fairlead.${scenario}.values`]: Object.fromEntries(context.services.keyValueStore.values),
-    [`fairlead.${scenario}.keychain`]: Object.fromEntries(context.services.keychain.items),
+    [`fairlead.${scenario}.values`]: Object.fromEntries(services.keyValueStore.values),
+    [`fairlead.${scenario}.keychain`]: Object.fromEntries(services.keychain.items),
   };
   await page.addInitScript((initialMaps) => {
     // Init scripts also run in frames, and after a reload, which must keep the app's changes.

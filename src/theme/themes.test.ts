@@ -17,15 +17,15 @@ function getContrastRatio(first, second) {
 }
 
 /** The colour that a class such as `bg-primary/10` paints over `surface`. */
-function getTint(color: string, surface: string): string {
+function getTint(color: string, surface: string, opacity = 0.1): string {
   const surfaceChannels = parseHexColor(surface);
   const channels = parseHexColor(color).map((channel, index) =>
-    Math.round(0.1 * channel + 0.9 * (surfaceChannels[index] ?? 0)),
+    Math.round(opacity * channel + (1 - opacity) * (surfaceChannels[index] ?? 0)),
   );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
-describe.each(THEMES)('$name', ({ colors, terminal }) => {
+describe.each(THEMES)('$name', ({ colors, colorScheme, terminal }) => {
   it.each(['background', 'card'])('reaches 4.5:1 with every text role on %s', (surface) => {
     const failingRoles = TEXT_ROLES.filter(
       (role) => getContrastRatio(colors[role], colors[surface]) < 4.5,
@@ -45,8 +45,16 @@ describe.each(THEMES)('$name', ({ colors, terminal }) => {
     },
   );
 
-  it.each(['background', 'card'])('reaches 4.5:1 with muted on a selected row of %s', (surface) => {
-    const rowColor = getTint(colors.primary, colors[surface]);
+  it.each(['background', 'card'])(
+    'reaches 4.5:1 with muted on the primary tint of %s',
+    (surface) => {
+      const rowColor = getTint(colors.primary, colors[surface]);
+      expect(getContrastRatio(colors.muted, rowColor)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+
+  it('reaches 4.5:1 with muted on a selected Row', () => {
+    const rowColor = getTint(colors.primary, colors.card, colorScheme === 'light' ? 0.15 : 0.1);
     expect(getContrastRatio(colors.muted, rowColor)).toBeGreaterThanOrEqual(4.5);
   });
 

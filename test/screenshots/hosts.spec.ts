@@ -89,7 +89,7 @@ test('no hosts, and a new one', async ({ page, openApp }) => {
 
   await page.getByRole('radio', { name: 'SSH' }).click();
   await page.getByRole('radio', { name: 'Key' }).click();
-  await page.getByLabel('Port').fill('70000');
+  await page.getByLabel('Port', { exact: true }).fill('70000');
   await pressButton(page, 'Save');
   await expect(page.getByText('Enter an address.')).toBeVisible();
   await capture(page, 'host-editor-errors');

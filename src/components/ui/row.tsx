@@ -43,11 +43,12 @@ export function Row({
   disabled = false,
   className,
 }: RowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const rowClasses = mergeClasses(
     'min-h-12 flex-row items-center gap-3 px-4 py-2.5',
     subtitle !== undefined && 'min-h-[60px]',
-    isSelected && 'bg-primary/10',
+    // On a white card, the weaker tint would match the screen's background.
+    isSelected && (colorScheme === 'light' ? 'bg-primary/15' : 'bg-primary/10'),
     disabled && 'opacity-40',
     className,
   );

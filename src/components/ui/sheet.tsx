@@ -62,7 +62,6 @@ export function Sheet({
       )}
       <ScrollView
         ref={scrollViewRef}
-        className="grow-0"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent: { layout } }) => {

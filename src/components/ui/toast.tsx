@@ -17,6 +17,8 @@ import { Text } from './text';
 import { useLayout } from './use-layout';
 
 const DURATIONS_MS = { success: 2_200, destructive: 6_000 };
+/** An error stays longer, so it sits below the header's buttons. */
+const TOP_OFFSETS = { success: 12, destructive: 80 };
 
 interface ToastMessage {
   text: string;
@@ -78,7 +80,7 @@ function ToastView({ text, tone }: ToastMessage): ReactElement {
   return (
     <Animated.View
       entering={FadeIn.duration(MOTION_DURATION_MS)}
-      style={[styles.area, { top: insets.top + 12 }]}
+      style={[styles.area, { top: insets.top + TOP_OFFSETS[tone] }]}
     >
       <View
         role="status"

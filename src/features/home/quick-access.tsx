@@ -43,7 +43,7 @@ export function QuickAccess({ contentWidth }: { contentWidth: number }): ReactEl
     return (
       <Section
         title="Your hosts"
-        footer="Hosts that you pin or connect to stay here, as Quick Access."
+        footer="Pin a host or connect to one, and this list becomes Quick Access."
       >
         <HostColumns hosts={listNewestHosts(allHosts)} contentWidth={contentWidth} />
       </Section>

@@ -22,7 +22,7 @@ export function LibraryNoticesSheet({ onClose }: { onClose: () => void }): React
               <Row
                 hasChevron
                 title={item.name}
-                value={item.licence}
+                subtitle={item.licence}
                 onPress={() => setOpenNotice(item)}
                 className="rounded-button px-2.5"
               />

@@ -42,7 +42,8 @@ export function FindBar({
 
   return (
     <View className="ml-1 mr-2 mt-2 flex-row flex-wrap items-center rounded-button border border-border bg-card pl-3">
-      <View className="shrink grow basis-32 flex-row items-center">
+      {/* Yoga ignores the basis of an only flexible child that both grows and shrinks. */}
+      <View className="max-w-full grow basis-32 flex-row items-center">
         <Search size={16} color={colors.muted} />
         <Input
           role="searchbox"

@@ -12,7 +12,7 @@ const { outputFiles } = buildSync({
   bundle: true,
   minify: true,
   write: false,
-  target: ['safari16.4', 'chrome100'],
+  target: ['ios16.4', 'chrome100'],
   loader: { '.ttf': 'dataurl' },
 });
 

@@ -45,6 +45,8 @@ export function WebViewTerminalPage({
       domStorageEnabled={false}
       saveFormDataDisabled
       allowsLinkPreview={false}
+      // An iPad would otherwise load the page in desktop mode, which overrides its viewport tag.
+      contentMode="mobile"
       keyboardDisplayRequiresUserAction={false}
       hideKeyboardAccessoryView
       scrollEnabled={false}

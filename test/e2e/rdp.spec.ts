@@ -21,8 +21,13 @@ async function storeHost(context: AppContext, server: RdpServer, jumpHostId: str
 /** Returns the RGB of the picture at a quarter of its width and height. */
 function readTopLeftColor(page: Page): Promise<number[]> {
   return page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
-    const image = canvas.getContext('2d')?.getImageData(canvas.width / 4, canvas.height / 4, 1, 1);
-    return [...(image?.data.slice(0, 3) ?? [])];
+    if (canvas.width === 0) {
+      return [];
+    }
+    // Chromium warns about repeated reads from one canvas, so each read uses a copy.
+    const copy = new OffscreenCanvas(1, 1).getContext('2d');
+    copy?.drawImage(canvas, canvas.width / 4, canvas.height / 4, 1, 1, 0, 0, 1, 1);
+    return [...(copy?.getImageData(0, 0, 1, 1).data.slice(0, 3) ?? [])];
   });
 }
 

@@ -33,13 +33,14 @@ export function useWorkspacePlacement(isHostsTab: boolean): WorkspacePlacement {
   const activeTab = useAtomValue(activeTabAtom);
   const needsFullScreen = activeTab !== null && getSessionView(activeTab.kind).isFullScreen;
   const coversNavigator = isSmallWindow(layout) || needsFullScreen;
-  const keepsHostList = !needsFullScreen && canShowSessionBesideHostList(layout);
+  const hostListEnd = layout.railEnd + HOST_LIST_WIDTH;
+  const keepsHostList = !needsFullScreen && canShowSessionBesideHostList(layout, hostListEnd);
   const [isCollapsed, setIsCollapsed] = useAtom(
     keepsHostList ? isHostListCollapsedAtom : isWorkspaceInFrontAtom,
   );
   const edges = {
     collapsed: coversNavigator ? 0 : layout.railEnd,
-    expanded: layout.isCompact ? layout.width : layout.railEnd + HOST_LIST_WIDTH,
+    expanded: layout.isCompact ? layout.width : hostListEnd,
   };
   const edge = isCollapsed ? edges.collapsed : edges.expanded;
   const collapsedCoverage = coversNavigator ? 'navigator' : 'hostList';

@@ -20,15 +20,17 @@ const OPTIONS = {
   keyBarHeight: 100,
 };
 
+const HOST_LIST_END = 386;
+
 describe('canShowSessionBesideHostList', () => {
   it.each([
     [834, 1194, false],
     [1032, 1376, false],
     [1080, 810, true],
   ])('for a %d by %d window returns %s', (width, height, expected) => {
-    const tablet = { ...PHONE, width, height, isCompact: false, railEnd: 76 };
+    const tablet = { ...PHONE, width, height, isCompact: false };
 
-    expect(canShowSessionBesideHostList(tablet)).toBe(expected);
+    expect(canShowSessionBesideHostList(tablet, HOST_LIST_END)).toBe(expected);
   });
 });
 

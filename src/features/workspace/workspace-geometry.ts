@@ -1,4 +1,4 @@
-import { HOST_LIST_WIDTH, type Layout } from '@/components/ui/use-layout';
+import type { Layout } from '@/components/ui/use-layout';
 import type { Frame } from '@/domain/split-layout';
 
 export const TAB_STRIP_HEIGHT = 52;
@@ -25,9 +25,8 @@ export function isSmallWindow({ isCompact, isShort }: Layout): boolean {
 }
 
 /** False for a tablet in portrait, where the host list makes way when a session is shown. */
-export function canShowSessionBesideHostList(layout: Layout): boolean {
-  const remainingWidth = layout.width - layout.railEnd - HOST_LIST_WIDTH;
-  return !isSmallWindow(layout) && remainingWidth >= MIN_WIDTH_BESIDE_HOST_LIST;
+export function canShowSessionBesideHostList(layout: Layout, hostListEnd: number): boolean {
+  return !isSmallWindow(layout) && layout.width - hostListEnd >= MIN_WIDTH_BESIDE_HOST_LIST;
 }
 
 interface PaneAreaOptions {

@@ -18,7 +18,6 @@ export function LibraryNoticesSheet({ onClose }: { onClose: () => void }): React
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
           renderItem={({ item, index }) => (
             <CardSegment index={index} rowCount={notices.length}>
-              {' '}
               <Row
                 hasChevron
                 title={item.name}

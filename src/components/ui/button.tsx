@@ -17,7 +17,7 @@ const getButtonClasses = cva(
         destructive: 'bg-card',
         plain: '',
       },
-      size: { regular: 'min-h-[50px] px-5', small: 'min-h-11 px-3.5' },
+      size: { regular: 'min-h-[50px] px-4', small: 'min-h-11 px-3.5' },
     },
   },
 );

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { mergeClasses } from '@/components/ui/class-names';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Text, type TextTone } from '@/components/ui/text';
+import { useLayout } from '@/components/ui/use-layout';
 import { formatCount } from '@/domain/count-text';
 import type { ImportPlan } from '@/domain/import/import-plan';
 import type { ImportFile } from '@/state/read-import';
@@ -19,17 +21,19 @@ interface PreviewSummaryProps {
 }
 
 export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): ReactElement {
+  const { isShort } = useLayout();
   const { title, icon, color } = IMPORT_FORMATS[file.format];
   const uncertainCount = [...file.uncertainHostIds].filter((id) => plan.newHosts.has(id)).length;
   return (
     <View className="gap-3">
-      <Card>
+      <Card hasDividers={!isShort} className={isShort ? 'flex-row items-center' : undefined}>
         <Row
           title={file.fileName ?? 'From the clipboard'}
           subtitle={title}
           leading={<IconTile icon={icon} color={color} />}
+          className={isShort ? 'flex-1' : undefined}
         />
-        <View className="flex-row px-2 py-3">
+        <View className={mergeClasses('flex-row px-2 py-3', isShort && 'flex-1')}>
           <Total title="New hosts" count={plan.newHosts.size} tone="success" />
           <Total title="Already here" count={plan.existingHosts.length} tone="foreground" />
           <Total title="Skipped" count={countSkippedItems(plan, file.skipped)} tone="warning" />

@@ -80,7 +80,7 @@ export function KeyCap({
           tone={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={1.15}
-          className={label.length > 3 ? 'text-[13px]' : 'text-[14px]'}
+          className={label.length > 4 ? 'text-[12px]' : 'text-[14px]'}
         >
           {label}
         </Text>

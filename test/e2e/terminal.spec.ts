@@ -70,7 +70,7 @@ async function flingDown(page: Page): Promise<void> {
   await device.fling({ x: box.x + 200, y: box.y + 100 }, { x: box.x + 200, y: box.y + 400 });
 }
 
-test('check 5: the key bar disappears when a hardware keyboard connects', async ({
+test('acceptance check 5: the key bar disappears when a hardware keyboard connects', async ({
   page,
   openShell,
 }) => {
@@ -82,7 +82,7 @@ test('check 5: the key bar disappears when a hardware keyboard connects', async 
   await expect(getKeyBar(page)).toBeHidden();
 });
 
-test('check 6: a vertical and a horizontal split give three panes with their own shells', async ({
+test('acceptance check 6: a vertical and a horizontal split give three panes with their own shells', async ({
   page,
   openShell,
 }) => {
@@ -107,18 +107,24 @@ test('check 6: a vertical and a horizontal split give three panes with their own
   expect(lowerRight.y).toBeGreaterThan(upperRight.y + upperRight.height);
 });
 
-test('stty size follows a split and a rotation', async ({ page, openShell }) => {
+test('stty size follows a split', async ({ page, openShell }) => {
   const terminal = await openShell();
-  const fullSize = await readSize(terminal);
+  const { columns } = await readSize(terminal);
 
   await splitActivePane(page, 'vertically');
   await getTerminal(page, 1).waitForText('$');
-  await pollColumns(terminal).toBeLessThan(fullSize.columns / 2);
-  const splitSize = await readSize(terminal);
+
+  await pollColumns(terminal).toBeLessThan(columns / 2);
+});
+
+test('stty size follows a rotation', async ({ page, openShell }) => {
+  const terminal = await openShell();
+  const { rows, columns } = await readSize(terminal);
 
   await page.setViewportSize(TABLET_PORTRAIT);
-  await pollColumns(terminal).toBeLessThan(splitSize.columns);
-  expect((await readSize(terminal)).rows).toBeGreaterThan(splitSize.rows);
+
+  await pollColumns(terminal).toBeLessThan(columns);
+  await expect.poll(async () => (await readSize(terminal)).rows).toBeGreaterThan(rows);
 });
 
 test('dragging a divider resizes the shell', async ({ page, openShell }) => {
@@ -162,16 +168,6 @@ test('no change of layout or screen reloads a terminal page', async ({ page, ope
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
 
   expect(await pageBody.evaluate(() => performance.timeOrigin)).toBe(loadTime);
-});
-
-test('hardware shortcuts split and close a pane', async ({ page, openShell }) => {
-  const terminal = await openShell();
-
-  await terminal.press('Meta+d');
-  await expect(getTerminals(page)).toHaveCount(2);
-  await getTerminal(page, 1).press('Meta+w');
-
-  await expect(getTerminals(page)).toHaveCount(1);
 });
 
 test('vim edits and saves with only the key bar and the soft keyboard', async ({

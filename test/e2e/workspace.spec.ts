@@ -18,6 +18,23 @@ test('Paste says so when the clipboard is empty', async ({ page }) => {
   await expect(page.getByText(/^Nothing to paste/)).toBeVisible();
 });
 
+test('Cmd+D splits the pane', async ({ page }) => {
+  await openTerminal(page, 'web-01');
+
+  await getTerminal(page).press('Meta+d');
+
+  await expect(getTerminals(page)).toHaveCount(2);
+});
+
+test('Cmd+W closes the pane', async ({ page }) => {
+  await openTerminal(page, 'web-01');
+  await splitActivePane(page, 'vertically');
+
+  await getTerminal(page, 1).press('Meta+w');
+
+  await expect(getTerminals(page)).toHaveCount(1);
+});
+
 test('Browse files opens the files of the terminal’s host', async ({ page }) => {
   await openTerminal(page, 'web-01');
 
@@ -74,13 +91,13 @@ test.describe('on a phone', () => {
 test.describe('on a tablet in portrait', () => {
   test.use({ viewport: SCREEN_SIZES.tablet });
 
-  test('the host list makes way for a terminal', async ({ page }) => {
+  test('the host list collapses when a terminal opens', async ({ page }) => {
     await openTerminal(page, 'web-01');
 
     expect((await getBox(getTerminals(page))).width).toBeGreaterThan(660);
   });
 
-  test('the host list makes way for a split', async ({ page }) => {
+  test('the host list collapses when a pane is split', async ({ page }) => {
     await openTerminal(page, 'web-01');
     await getButton(page, 'Show host list').click();
 

@@ -4,12 +4,12 @@ import type { AppContext } from '@/state/app-context';
 import { saveKnownHost } from '@/state/trust';
 import { createFakePrivateKey } from '../../dev/key-tool.fake';
 import { getFakeHostKey, type FakeServerConfig } from '../../dev/ssh-server.fake';
-import { expect, test } from '../e2e/support/fixtures';
+import { test } from '../e2e/support/fixtures';
 import { pressButton } from '../e2e/support/press-button';
 import { getTerminal } from '../e2e/support/terminal';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { storeHost } from '../support/store-host';
-import { capture } from './support/capture';
+import { captureWithText } from './support/capture';
 
 const BASTION_ADDRESS = 'gate.example.com';
 const CONTROL_ADDRESS = '10.0.6.2';
@@ -55,11 +55,6 @@ async function configureServer(page: Page, address: string, config: Partial<Fake
   );
 }
 
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, `connection-${name}`);
-}
-
 async function submitField(page: Page, label: string, text: string): Promise<void> {
   await page.getByLabel(label, { exact: true }).fill(text);
   await page.keyboard.press('Enter');
@@ -72,19 +67,19 @@ test.beforeEach(async ({ openApp }) => {
 test('progress, failures and a changed key', async ({ page }) => {
   await configureServer(page, CONTROL_ADDRESS, { allowsForwarding: false, banner: BANNER });
   await pressButton(page, /^db-primary/);
-  await captureWithText(page, 'Forwarding refused', 'failed');
+  await captureWithText(page, 'Forwarding refused', 'connection-failed');
 
   await configureServer(page, CONTROL_ADDRESS, { allowsForwarding: true });
   await configureServer(page, DATABASE_ADDRESS, { hostKeyVersion: 1 });
   await pressButton(page, 'Try again');
-  await captureWithText(page, 'Replace stored key', 'changed-key');
+  await captureWithText(page, 'Replace stored key', 'connection-changed-key');
 
   await pressButton(page, 'Cancel');
-  await captureWithText(page, 'Review key', 'changed-key-blocked');
+  await captureWithText(page, 'Review key', 'connection-changed-key-blocked');
 
   await configureServer(page, DATABASE_ADDRESS, { fault: 'timeout' });
   await pressButton(page, 'Review key');
-  await captureWithText(page, 'Sessions are recorded', 'progress');
+  await captureWithText(page, 'Sessions are recorded', 'connection-progress');
 });
 
 test('password, code and the closed banner', async ({ page }) => {
@@ -94,42 +89,42 @@ test('password, code and the closed banner', async ({ page }) => {
     banner: BANNER,
   });
   await pressButton(page, /^k8s-control/);
-  await captureWithText(page, 'Password not accepted', 'wrong-password');
+  await captureWithText(page, 'Password not accepted', 'connection-wrong-password');
 
   await pressButton(page, 'Enter password');
-  await captureWithText(page, 'Save password', 'password');
+  await captureWithText(page, 'Save password', 'connection-password');
   await submitField(page, 'Password', 'rotated');
-  await captureWithText(page, 'Verification code', 'code');
+  await captureWithText(page, 'Verification code', 'connection-code');
   await submitField(page, 'Verification code', '123456');
 
   await getTerminal(page).run('seq 60');
   await getTerminal(page).run('tail pihole.log');
   await getTerminal(page).waitForText('blocked');
   await page.evaluate(() => window.fairlead.services.ssh.dropNetwork());
-  await captureWithText(page, 'Connection closed', 'closed');
+  await captureWithText(page, 'Connection closed', 'connection-closed');
 });
 
 test('an address that another route trusts, and a deleted jump host', async ({ page }) => {
   await configureServer(page, CONTROL_ADDRESS, { hostKeyVersion: 1 });
   await pressButton(page, /^other-client/);
-  await captureWithText(page, 'on another route', 'trust-other-route');
+  await captureWithText(page, 'on another route', 'connection-trust-other-route');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Close');
 
   await pressButton(page, /^orphan/);
-  await captureWithText(page, 'has been deleted', 'jump-host-missing');
+  await captureWithText(page, 'has been deleted', 'connection-jump-host-missing');
 });
 
 test('first use, username and passphrase', async ({ page }) => {
   await pressButton(page, /^Harbor Dental/);
-  await captureWithText(page, 'ED25519 fingerprint', 'trust');
+  await captureWithText(page, 'ED25519 fingerprint', 'connection-trust');
 
   await pressButton(page, 'Trust');
-  await captureWithText(page, 'Continue', 'username');
+  await captureWithText(page, 'Continue', 'connection-username');
   await submitField(page, 'Username', 'reports');
   await submitField(page, 'Passphrase', 'mistyped');
-  await captureWithText(page, 'doesn’t unlock this key', 'passphrase');
+  await captureWithText(page, 'doesn’t unlock this key', 'connection-passphrase');
 
   await pressButton(page, 'Cancel');
-  await captureWithText(page, 'You cancelled', 'cancelled');
+  await captureWithText(page, 'You cancelled', 'connection-cancelled');
 });

@@ -48,7 +48,13 @@ export function PaneCover({
     );
   }
   return (
-    <View className="absolute inset-0 flex-row justify-center bg-inset" onLayout={handleLayout}>
+    <View
+      className={mergeClasses(
+        'absolute inset-0 flex-row justify-center bg-inset',
+        hasTwoColumns && 'px-3',
+      )}
+      onLayout={handleLayout}
+    >
       <View className={columnClasses}>
         <ScrollView alwaysBounceVertical={false} className="grow-0">
           <View className="gap-5 px-5 pb-3 pt-5">

@@ -15,7 +15,7 @@ import { usePageOptions } from './use-page-options';
 import { usePaneActions } from './use-pane-actions';
 import { useTerminalPage } from './use-terminal-page';
 
-const CLOSED_OPACITY = 0.6;
+const CLOSED_OPACITY = 0.8;
 
 interface TerminalPaneProps {
   sessionId: string;

@@ -28,7 +28,7 @@ export function usePaneAreas(placement: WorkspacePlacement): PaneAreas {
   const systemKeyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const keyboardHeight = isShown ? systemKeyboardHeight : 0;
   // Above the keyboard of a phone in landscape, the strip would take a third of the terminal's rows.
-  const isTabStripDisplaced =
+  const isTabStripHidden =
     layout.isShort && isCollapsed && keyboardHeight > 0 && !hasHardwareKeyboard;
 
   function hasKeyBar(tab: Tab): boolean {
@@ -47,7 +47,7 @@ export function usePaneAreas(placement: WorkspacePlacement): PaneAreas {
       workspaceWidth: width,
       isHostListCollapsed: isCollapsed,
       isSplit: tab.layout.type === 'split',
-      hasTabStrip: !isTabStripDisplaced,
+      hasTabStrip: !isTabStripHidden,
       keyboardHeight,
       keyBarHeight: hasKeyBar(tab) ? getKeyBarMetrics(layout).height : 0,
     });
@@ -55,7 +55,7 @@ export function usePaneAreas(placement: WorkspacePlacement): PaneAreas {
 
   return {
     keyboardHeight,
-    hasTabStrip: !isFullScreen && !isTabStripDisplaced,
+    hasTabStrip: !isFullScreen && !isTabStripHidden,
     hasKeyBar,
     getTabArea,
   };

@@ -24,7 +24,7 @@ export function isSmallWindow({ isCompact, isShort }: Layout): boolean {
   return isCompact || isShort;
 }
 
-/** False for a tablet in portrait, where the host list makes way when a session is shown. */
+/** False for a tablet in portrait, where the host list collapses when a session is shown. */
 export function canShowSessionBesideHostList(layout: Layout, hostListEnd: number): boolean {
   return !isSmallWindow(layout) && layout.width - hostListEnd >= MIN_WIDTH_BESIDE_HOST_LIST;
 }

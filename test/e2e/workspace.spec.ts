@@ -4,7 +4,13 @@ import { expect, test } from './support/fixtures';
 import { connectSftp, getServerPane } from './support/sftp';
 import { getTerminal, getTerminals } from './support/terminal';
 import { getButton, openSnippets } from './support/tools';
-import { chooseMoreAction, getBox, openTerminal, splitActivePane } from './support/workspace';
+import {
+  chooseMoreAction,
+  getBox,
+  getKeyBar,
+  openTerminal,
+  splitActivePane,
+} from './support/workspace';
 
 test.beforeEach(async ({ openApp }) => {
   await openApp({ path: '/hosts', seed: (context) => storeTrustedHost(context, { id: 'web-01' }) });
@@ -16,6 +22,28 @@ test('Paste says so when the clipboard is empty', async ({ page }) => {
   await chooseMoreAction(page, 'Paste');
 
   await expect(page.getByText(/^Nothing to paste/)).toBeVisible();
+});
+
+test('the key bar sends nothing while Find has the focus', async ({ page }) => {
+  await openTerminal(page, 'web-01');
+  const terminal = getTerminal(page);
+  await terminal.press('Meta+f');
+  await expect(page.getByRole('searchbox', { name: 'Find in terminal' })).toBeFocused();
+
+  await getKeyBar(page).getByLabel('|', { exact: true }).click({ force: true });
+  await terminal.run('echo sent');
+
+  await terminal.waitForText(/\$ echo sent\nsent/);
+});
+
+test('the key bar works again after Find closes', async ({ page }) => {
+  await openTerminal(page, 'web-01');
+  await getTerminal(page).press('Meta+f');
+  await getButton(page, 'Close find').click();
+
+  await getKeyBar(page).getByLabel('|', { exact: true }).click();
+
+  await getTerminal(page).waitForText('$ |');
 });
 
 test('Cmd+D splits the pane', async ({ page }) => {

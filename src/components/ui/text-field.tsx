@@ -15,6 +15,7 @@ import { useTheme } from '@/theme/theme-context';
 import { mergeClasses } from './class-names';
 import { IconButton } from './icon-button';
 import { InputActivityContext } from './input-activity';
+import { useInputFocusReport } from './input-focus';
 import { MAX_FONT_SCALE, Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -24,9 +25,17 @@ const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A bare themed input. Autocorrect, capitals and smart punctuation are off unless overridden. */
-export function Input({ value, onChangeText, className, ...props }: InputProps): ReactElement {
+export function Input({
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  className,
+  ...props
+}: InputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const reportActivity = use(InputActivityContext);
+  const reportFocus = useInputFocusReport();
   // A sheet's portal delivers a new `value` one commit late. React Native would write the old one
   // back to the native field, which moves the caret and ends an input method's composition.
   const [shownValue, showTypedText] = useOptimistic(value);
@@ -41,6 +50,14 @@ export function Input({ value, onChangeText, className, ...props }: InputProps):
       value={shownValue}
       onChangeText={handleChangeText}
       onChange={reportActivity}
+      onFocus={(event) => {
+        reportFocus(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        reportFocus(false);
+        onBlur?.(event);
+      }}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

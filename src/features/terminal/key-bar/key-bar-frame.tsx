@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { EDGE_FADE_WIDTH, EdgeFade } from '@/components/edge-fade';
 import { KEY_CAP_SIZE, useKeyBarColor } from '@/components/key-cap';
+import { useIsInputFocused } from '@/components/ui/input-focus';
 import { useLayout, type Layout } from '@/components/ui/use-layout';
 
 export const KEY_GAP = 4;
@@ -53,15 +54,19 @@ export function KeyBarFrame({
 }: KeyBarFrameProps): ReactElement {
   const layout = useLayout();
   const backgroundColor = useKeyBarColor();
+  // While the user types in Find or another field, a tap must not send a key to the server.
+  const isDisabled = useIsInputFocused();
   const { insets } = layout;
   const { padding, isSingleRow } = getKeyBarMetrics(layout);
   const groupsClasses = isSingleRow ? 'flex-row gap-3' : 'flex-row gap-1';
+  const keysStyle = isDisabled ? styles.disabledKeys : undefined;
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.bar}>
       <View
         role="toolbar"
         aria-label={label}
+        aria-disabled={isDisabled}
         className={isSingleRow ? 'flex-row gap-3' : 'gap-1'}
         style={{
           backgroundColor,
@@ -71,11 +76,14 @@ export function KeyBarFrame({
           paddingRight: padding + insets.right,
         }}
       >
-        <View className={groupsClasses}>
+        <View className={groupsClasses} style={keysStyle}>
           <View className="flex-row gap-1">{firstKeys}</View>
           <View className="flex-row gap-1">{secondKeys}</View>
         </View>
-        <View className={isSingleRow ? 'flex-1 flex-row gap-3' : 'flex-row gap-1'}>
+        <View
+          className={isSingleRow ? 'flex-1 flex-row gap-3' : 'flex-row gap-1'}
+          style={keysStyle}
+        >
           <View className="flex-1">
             <ScrollView
               key={scrollResetKey}
@@ -97,5 +105,6 @@ export function KeyBarFrame({
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  disabledKeys: { opacity: 0.35, pointerEvents: 'none' },
   scrollingKeys: { gap: KEY_GAP, paddingRight: EDGE_FADE_WIDTH },
 });

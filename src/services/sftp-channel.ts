@@ -19,7 +19,8 @@ export interface UploadOptions extends CopyOptions {
 
 /**
  * One SFTP channel. Concurrent calls take turns, so a listing does not wait for a transfer to end.
- * Paths may be relative to the home directory.
+ * Paths may be relative to the home directory. In a path or a name, U+EF80..U+EFFF stand for the
+ * bytes 0x80..0xFF where the server's name is not UTF-8.
  */
 export interface SftpChannel extends FileOperations {
   setPermissions(path: string, mode: number): Promise<void>;

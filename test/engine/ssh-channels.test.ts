@@ -87,6 +87,13 @@ describe('runCommand', () => {
     const connection = await signIn(await startSshServer());
     expect((await connection.runCommand("printf 'a\\377b'", '')).stdout).toBe('a\ufffdb');
   });
+
+  // Node alone would yield one U+FFFD for the sequence, and Hermes would truncate the output at it.
+  it('replaces each byte of an incomplete UTF-8 sequence in the engine', async () => {
+    const connection = await signIn(await startSshServer());
+    const result = await connection.runCommand("printf 'a\\346\\227b'", '');
+    expect(result.stdout).toBe('a\ufffd\ufffdb');
+  });
 });
 
 describe('opening a channel', () => {

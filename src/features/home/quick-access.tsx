@@ -1,20 +1,15 @@
 import { atom, useAtomValue } from 'jotai';
-import Import from 'lucide-react-native/icons/import';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Section } from '@/components/ui/section';
 import { listNewestHosts, listQuickAccessHosts } from '@/domain/quick-access';
-import { requestHostEditor, requestImport } from '@/sessions/feature-prompts';
-import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
+import { FirstHostButtons } from '../hosts/first-host-buttons';
 import { HostColumns } from './host-columns';
 
 const quickAccessHostsAtom = atom((get) => listQuickAccessHosts(get(hostsAtom)));
 
 export function QuickAccess({ contentWidth }: { contentWidth: number }): ReactElement {
-  const context = useAppContext();
   const allHosts = useAtomValue(hostsAtom);
   const hosts = useAtomValue(quickAccessHostsAtom);
 
@@ -25,17 +20,7 @@ export function QuickAccess({ contentWidth }: { contentWidth: number }): ReactEl
         message="Save a server once, then connect with one tap. Everything stays on this device."
         className="rounded-card bg-card"
       >
-        <Button
-          title="Add your first host"
-          icon={Plus}
-          onPress={() => void requestHostEditor(context, { mode: 'new' })}
-        />
-        <Button
-          title="Import from a file"
-          variant="plain"
-          icon={Import}
-          onPress={() => void requestImport(context)}
-        />
+        <FirstHostButtons addTitle="Add your first host" />
       </EmptyState>
     );
   }

@@ -1,23 +1,22 @@
 import { useAtomValue } from 'jotai';
-import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FreeHostCount } from '@/components/free-host-count';
-import { Button } from '@/components/ui/button';
 import { useDialogs } from '@/components/ui/dialogs';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useLayout } from '@/components/ui/use-layout';
-import { requestHostEditor, requestImport, requestProUpgrade } from '@/sessions/feature-prompts';
+import { requestProUpgrade } from '@/sessions/feature-prompts';
 import { useAppContext } from '@/state/app-context';
 import { hostsAtom } from '@/state/collections';
 import { isProAtom } from '@/state/entitlement';
 import { FREE_HOST_LIMIT } from '@/state/host-limit';
 import { visibleRowsAtom } from '@/state/host-lists';
+import { FirstHostButtons } from './first-host-buttons';
 import { NoResults } from './no-results';
 import { HostTree } from './tree/host-tree';
 import { useAddActions } from './tree/use-add-actions';
@@ -80,7 +79,6 @@ function FreeTierFooter(): ReactElement | null {
 }
 
 function NoHosts(): ReactElement {
-  const context = useAppContext();
   return (
     <EmptyState
       icon={Server}
@@ -88,17 +86,7 @@ function NoHosts(): ReactElement {
       message="Save a server or a Windows PC once, then connect with one tap."
       className="rounded-card bg-card"
     >
-      <Button
-        title="Add a host"
-        icon={Plus}
-        onPress={() => void requestHostEditor(context, { mode: 'new' })}
-      />
-      <Button
-        title="Import from a file"
-        variant="plain"
-        icon={Import}
-        onPress={() => void requestImport(context)}
-      />
+      <FirstHostButtons addTitle="Add a host" />
     </EmptyState>
   );
 }

@@ -14,7 +14,7 @@ describe('decodeText', () => {
     expect(decodeText(Uint8Array.of(0xff, 0xfe, 0x3d, 0xd8, 0x80, 0xde))).toBe('🚀');
   });
 
-  it('ignores the odd last byte of truncated UTF-16', () => {
-    expect(decodeText(Uint8Array.of(0xff, 0xfe, 0x61, 0, 0x62))).toBe('a');
+  it('marks the odd last byte of truncated UTF-16 with U+FFFD', () => {
+    expect(decodeText(Uint8Array.of(0xff, 0xfe, 0x61, 0, 0x62))).toBe('a\ufffd');
   });
 });

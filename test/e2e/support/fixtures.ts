@@ -48,7 +48,9 @@ export const test = base.extend<Fixtures>({
       const errors: string[] = [];
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) {
+        // Chromium's own warnings, such as those of its software GL driver, have no arguments.
+        const isScriptWarning = message.type() === 'warning' && message.args().length > 0;
+        if (message.type() === 'error' || isScriptWarning) {
           errors.push(message.text());
         }
       });

@@ -36,7 +36,7 @@ function readSimpleIcon(slug: string, category: LogoCategory): Logo {
   }
   return {
     slug,
-    title: icon.title,
+    title: icon.title.replace('Open Shift', 'OpenShift'),
     category,
     color: `#${icon.hex.toLowerCase()}`,
     viewBoxSize: 24,

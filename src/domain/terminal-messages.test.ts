@@ -36,4 +36,9 @@ describe('parseAppMessage', () => {
   ])('reverses formatAppMessage for %j', (message) => {
     expect(parseAppMessage(formatAppMessage(message))).toEqual(message);
   });
+
+  it('drops the spaces after the data of an output message', () => {
+    const text = formatAppMessage({ type: 'output', data: 'YWJj  ', isStale: false });
+    expect(parseAppMessage(text)).toMatchObject({ data: 'YWJj' });
+  });
 });

@@ -84,7 +84,10 @@ const pageOptionsSchema = z.object({
 const appMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('configure'), options: pageOptionsSchema }),
   z.object({ type: z.literal('setState'), isActive: z.boolean(), isOpen: z.boolean() }),
-  /** `data` is base64. Queries in stale output are not answered: their sender no longer waits. */
+  /**
+   * `data` is base64, which the sender may follow with spaces. Queries in stale output are not
+   * answered: their sender no longer waits.
+   */
   z.object({ type: z.literal('output'), data: z.string(), isStale: z.boolean() }),
   z.object({
     type: z.literal('find'),
@@ -154,10 +157,14 @@ export function formatAppMessage(message: AppMessage): string {
 /** The inverse of `formatAppMessage`. Returns null unless `text` is a valid message. */
 export function parseAppMessage(text: string): AppMessage | null {
   if (text.startsWith(OUTPUT_PREFIX)) {
-    return { type: 'output', data: text.slice(OUTPUT_PREFIX.length), isStale: false };
+    return { type: 'output', data: text.slice(OUTPUT_PREFIX.length).trimEnd(), isStale: false };
   }
   if (text.startsWith(STALE_OUTPUT_PREFIX)) {
-    return { type: 'output', data: text.slice(STALE_OUTPUT_PREFIX.length), isStale: true };
+    return {
+      type: 'output',
+      data: text.slice(STALE_OUTPUT_PREFIX.length).trimEnd(),
+      isStale: true,
+    };
   }
   return appMessageSchema.safeParse(parseJson(text)).data ?? null;
 }

@@ -1,3 +1,4 @@
+import { formatAppMessage } from '@/domain/terminal-messages';
 import { MAX_MESSAGE_BYTES, MAX_MESSAGES_IN_FLIGHT, OutputStream } from './output-stream';
 import { MAX_REPLAY_BYTES } from './replay-buffer';
 
@@ -38,6 +39,14 @@ describe('OutputStream', () => {
     const stream = new OutputStream();
     stream.write(encode(longOutput));
     expect(attachPage(stream).messages).toHaveLength(MAX_MESSAGES_IN_FLIGHT);
+  });
+
+  it('gives full messages different lengths', () => {
+    const stream = new OutputStream();
+    const lengths = new Set<number>();
+    stream.write(encode(longOutput));
+    stream.attach((message) => lengths.add(formatAppMessage(message).length));
+    expect(lengths.size).toBe(MAX_MESSAGES_IN_FLIGHT);
   });
 
   it('delivers every byte in order', () => {

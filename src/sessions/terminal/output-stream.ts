@@ -11,6 +11,10 @@ import { ReplayBuffer } from './replay-buffer';
 export const MAX_MESSAGE_BYTES = 128 * 1024;
 export const MAX_MESSAGES_IN_FLIGHT = 3;
 
+/** V8 hashes a longer string by its length alone. */
+const MAX_HASHED_LENGTH = 16_383;
+const PADDING_LENGTH_COUNT = 512;
+
 type ParsedCallback = (byteCount: number) => void;
 
 interface Chunk {
@@ -28,6 +32,7 @@ export class OutputStream {
   private queue: Chunk[] = [];
   private messagesInFlight: { bytes: Uint8Array; chunks: Chunk[] }[] = [];
   private postMessage: ((message: AppMessage) => void) | null = null;
+  private paddingLength = 0;
 
   write(bytes: Uint8Array, onParsed?: ParsedCallback): void {
     let offset = 0;
@@ -82,8 +87,20 @@ export class OutputStream {
       const chunks = this.takeChunks(isStale);
       const bytes = concatBytes(...chunks.map((chunk) => chunk.bytes));
       this.messagesInFlight.push({ bytes, chunks });
-      this.postMessage({ type: 'output', data: toBase64(bytes), isStale });
+      this.postMessage({ type: 'output', data: this.varyLength(toBase64(bytes)), isStale });
     }
+  }
+
+  /**
+   * Android's WebView evaluates each message as a script, and V8 caches every script by its hash.
+   * Long messages of one length would all collide, so each would be compared with all earlier ones.
+   */
+  private varyLength(data: string): string {
+    if (data.length <= MAX_HASHED_LENGTH) {
+      return data;
+    }
+    this.paddingLength = (this.paddingLength + 1) % PADDING_LENGTH_COUNT;
+    return data + ' '.repeat(this.paddingLength);
   }
 
   /** Removes the leading chunks that fit in one message and have the given `isStale`. */

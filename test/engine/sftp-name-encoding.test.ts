@@ -55,6 +55,14 @@ describe('a remote file whose name is not UTF-8', () => {
     expect(server.runScript('cat work/*')).toBe('edited');
   });
 
+  it('fails to download with a name error when its escaped name exceeds NAME_MAX', async () => {
+    const { sftp } = await openWithRemoteFile('\\351'.repeat(100));
+
+    expect(await sftp.transfer('down', '\uefe9'.repeat(100))).toMatchObject([
+      { state: 'failed', errorText: expect.stringContaining('This name can’t be used') },
+    ]);
+  });
+
   it('can be renamed', async () => {
     const { sftp } = await openWithRemoteFile(LATIN1_NAME.printfFormat);
 
@@ -71,4 +79,19 @@ describe('a remote file whose name is not UTF-8', () => {
 
     expect(listRawNames(live.sftp.remoteDirectory)).toEqual(['caf']);
   });
+});
+
+it('restores every name of a directory that is downloaded and uploaded again', async () => {
+  const { sftp, server } = await openLiveSftp();
+  const listPaths = (): string => server.runScript('find work | LC_ALL=C sort | od -An -tx1');
+  // The byte 0xE9, the character U+EFE9 that escapes it, and a UTF-8 "é".
+  server.runScript(`mkdir "work/$(printf '${LATIN1_NAME.printfFormat}')" && cd work/* &&
+    touch "$(printf '\\351')" "$(printf '\\356\\277\\251')" é`);
+  const expectedPaths = listPaths();
+
+  await sftp.transfer('down', LATIN1_NAME.listed);
+  server.runScript('rm -r work/*');
+  await sftp.transfer('up', LATIN1_NAME.listed);
+
+  expect(listPaths()).toBe(expectedPaths);
 });

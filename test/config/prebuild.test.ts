@@ -160,6 +160,11 @@ describe('the Android project', () => {
     expect(changes).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
   });
 
+  it('keeps the activity when a theme changes the colour scheme', () => {
+    const changes = getMainActivityOrThrow(appManifest).$['android:configChanges'].split('|');
+    expect(changes).toContain('uiMode');
+  });
+
   it('raises the size limit of AsyncStorage', () => {
     expect(readProjectFile('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=');
   });

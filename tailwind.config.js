@@ -17,9 +17,7 @@ const colorRoles = [
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['src/**/*.{ts,tsx}', 'dev/*.tsx', 'dev/controls/*.tsx'].map((glob) =>
-    path.join(__dirname, glob),
-  ),
+  content: ['src/**/*.{ts,tsx}', 'dev/**/*.tsx'].map((glob) => path.join(__dirname, glob)),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each weight is its own font file, so font-medium and font-bold select a family.

@@ -69,6 +69,11 @@ describe.each(THEMES)('$name', ({ colors, colorScheme, terminal }) => {
   it('reaches 4.5:1 in the terminal', () => {
     expect(getContrastRatio(terminal.foreground, terminal.background)).toBeGreaterThanOrEqual(4.5);
   });
+
+  it('reaches 3:1 with ANSI yellow in the terminal', () => {
+    const [, , , yellow] = terminal.ansi;
+    expect(getContrastRatio(yellow, terminal.background)).toBeGreaterThanOrEqual(3);
+  });
 });
 
 describe('THEMES', () => {

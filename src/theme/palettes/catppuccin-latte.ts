@@ -25,8 +25,8 @@ export const catppuccinLatte: Theme = {
     cursor: '#8839ef',
     // prettier-ignore
     ansi: [
-      '#5c5f77', '#d20f39', '#40a02b', '#df8e1d', '#1e66f5', '#ea76cb', '#179299', '#acb0be',
-      '#6c6f85', '#d20f39', '#40a02b', '#df8e1d', '#1e66f5', '#ea76cb', '#179299', '#bcc0cc',
+      '#5c5f77', '#d20f39', '#40a02b', '#b06d0c', '#1e66f5', '#ea76cb', '#179299', '#acb0be',
+      '#6c6f85', '#d20f39', '#40a02b', '#b06d0c', '#1e66f5', '#ea76cb', '#179299', '#bcc0cc',
     ],
   },
 };

@@ -24,7 +24,7 @@ export function useFolderActions(folder: Folder): MenuAction[] {
 
   async function handleMove(): Promise<void> {
     const choice = await requestFolder(dialogs, {
-      title: 'Move to…',
+      title: `Move ${folder.name}`,
       currentId: folder.parentId,
       movedFolderId: folder.id,
     });
@@ -52,7 +52,7 @@ export function useFolderActions(folder: Folder): MenuAction[] {
       });
     }
     const parentName = folders.get(folder.parentId ?? '')?.name ?? ROOT_NAME;
-    const contentsText = `It holds ${describeFolderContents(hosts.length, subfolders.length)}.`;
+    const contentsText = `It holds ${describeFolderContents(hosts.length, subfolders.length)}. Deleting can’t be undone.`;
     const dependentsText = describeDependents(
       hosts.map((host) => host.id),
       allHosts,

@@ -45,7 +45,10 @@ export function useHostActions(host: Host): MenuAction[] {
   }
 
   async function handleMove(): Promise<void> {
-    const choice = await requestFolder(dialogs, { title: 'Move to…', currentId: host.folderId });
+    const choice = await requestFolder(dialogs, {
+      title: `Move ${name}`,
+      currentId: host.folderId,
+    });
     if (choice) {
       await moveHost(context, host.id, choice.id);
       toast.showSuccess(`Moved ${name} to ${choice.name}`);

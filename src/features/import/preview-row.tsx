@@ -88,7 +88,7 @@ function RowContent({ item, preview }: PreviewProps<PreviewContent>): ReactEleme
     case 'key':
       return (
         <KeyPickerRow
-          title={item.keyName === UNNAMED_KEY_NAME ? 'No key named' : item.keyName}
+          title={item.keyName === UNNAMED_KEY_NAME ? 'Hosts with no key' : item.keyName}
           subtitle={formatCount(item.hostCount, 'host')}
           keyId={choices.keyIdsByName.get(item.keyName) ?? null}
           onSelect={(keyId) =>

@@ -34,7 +34,11 @@ export function PreviewSummary({ file, plan, children }: PreviewSummaryProps): R
           className={isShort ? 'flex-1' : undefined}
         />
         <View className={mergeClasses('flex-row px-2 py-3', isShort && 'flex-1')}>
-          <Total title="New hosts" count={plan.newHosts.size} tone="success" />
+          <Total
+            title={plan.newHosts.size === 1 ? 'New host' : 'New hosts'}
+            count={plan.newHosts.size}
+            tone="success"
+          />
           <Total title="Already here" count={plan.existingHosts.length} tone="foreground" />
           <Total title="Skipped" count={countSkippedItems(plan, file.skipped)} tone="warning" />
         </View>

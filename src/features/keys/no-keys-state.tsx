@@ -1,3 +1,4 @@
+import Import from 'lucide-react-native/icons/import';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -18,7 +19,12 @@ export function NoKeysState({ onAddKey, className }: NoKeysStateProps): ReactEle
       className={className}
     >
       <Button title="Generate a key" icon={Plus} onPress={() => onAddKey('generate')} />
-      <Button title="Import a key" variant="plain" onPress={() => onAddKey('import')} />
+      <Button
+        title="Import a key"
+        variant="plain"
+        icon={Import}
+        onPress={() => onAddKey('import')}
+      />
     </EmptyState>
   );
 }

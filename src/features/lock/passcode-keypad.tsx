@@ -49,12 +49,16 @@ export function PasscodeKeypad({
       </Text>
     </Pressable>
   );
-  const renderAction = ({ label, icon: Icon, onPress }: KeypadAction): ReactElement => (
+  const renderAction = (
+    { label, icon: Icon, onPress }: KeypadAction,
+    isDisabled = false,
+  ): ReactElement => (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
-      className={keyClasses}
+      className={mergeClasses(keyClasses, isDisabled && 'opacity-40')}
       style={keyStyle}
     >
       <Icon size={26} color={colors.muted} />
@@ -71,7 +75,7 @@ export function PasscodeKeypad({
       <View className="flex-row" style={rowStyle}>
         {extraAction ? renderAction(extraAction) : <View style={keyStyle} />}
         {renderDigit('0')}
-        {renderAction({ label: 'Delete', icon: Delete, onPress: onDelete })}
+        {renderAction({ label: 'Delete', icon: Delete, onPress: onDelete }, disabled)}
       </View>
     </View>
   );

@@ -52,7 +52,7 @@ export function ThemeCard({ theme, isChecked, onPress }: ThemeCardProps): ReactE
           </View>
         )}
       </View>
-      <Text variant="footnote" className="font-medium" style={{ color: foreground }}>
+      <Text variant="caption" className="font-medium" style={{ color: foreground }}>
         {theme.name}
       </Text>
     </Pressable>

@@ -70,7 +70,7 @@ function getPrivacyPolicy(storeId: StoreId): LegalDocument {
       },
       {
         heading: 'Reporting a problem',
-        body: 'A report is an email that you read and send yourself. The app adds its version and no logs.',
+        body: 'A report is an email that you read and send yourself. It includes the app and system versions, and no logs.',
       },
       {
         heading: 'Deleting your data',

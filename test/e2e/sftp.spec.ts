@@ -194,6 +194,29 @@ test.describe('on stand-ins', () => {
     await expect(getFileRow(pane, 'site-45')).toBeInViewport();
   });
 
+  test('a reconnect does not scroll back to the directory that was left', async ({ page }) => {
+    const pane = await openSitesDirectory(page);
+    await goToPath(pane, 'site-45');
+    await pane.getByRole('button', { name: 'sites', exact: true }).click();
+    await getFileRow(pane, 'site-45').hover();
+    await page.mouse.wheel(0, -5_000);
+    await expect(getFileRow(pane, 'site-1')).toBeInViewport();
+    // The added files and the delay make the next listing arrive in several batches.
+    await page.evaluate((address) => {
+      const { ssh } = window.fairlead.services;
+      ssh.dropNetwork();
+      ssh.configureServer(address, { sftpDelayMs: 100 });
+      for (let index = 1; index <= 900; index += 1) {
+        ssh.getFileTree(address).writeFile(`/srv/sites/log-${index}`, '');
+      }
+    }, ADDRESS);
+
+    await pane.getByRole('button', { name: 'Reconnect' }).click();
+
+    await expect(pane.getByText('960 items')).toBeVisible();
+    await expect(getFileRow(pane, 'site-1')).toBeInViewport();
+  });
+
   test('hidden files stay shown after a restart', async ({ page }) => {
     const pane = getServerPane(page);
     await choosePaneAction(pane, 'Show hidden files');

@@ -30,6 +30,16 @@ export interface DirectoryListing {
   refreshSilently: () => void;
 }
 
+/**
+ * A reconnect lists the same directory again, in parts. A complete `shownListing` stays until
+ * `nextListing` is complete too, so that the list keeps its scroll offset.
+ */
+function chooseListing(shownListing: Listing | null, nextListing: Listing): Listing {
+  const isReload =
+    shownListing?.status === 'complete' && shownListing.directory === nextListing.directory;
+  return isReload && nextListing.status === 'partial' ? shownListing : nextListing;
+}
+
 /** The current directory of one side, which starts as the home directory, and its entries. */
 export function useDirectoryListing(source: ListingSource): DirectoryListing {
   const { sessionId, side, isAvailable, isActive } = source;
@@ -69,7 +79,7 @@ export function useDirectoryListing(source: ListingSource): DirectoryListing {
       return undefined;
     }
     const watcher = watchDirectory(context, { sessionId, side, directory }, (nextListing) => {
-      setListing(nextListing);
+      setListing((shownListing) => chooseListing(shownListing, nextListing));
       setIsRefreshing(false);
     });
     watcherRef.current = watcher;

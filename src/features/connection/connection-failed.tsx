@@ -16,12 +16,14 @@ interface ConnectionFailedProps {
   session: Session;
   failure: ConnectionFailure;
   onClose: () => void;
+  onDismiss?: (failure: ConnectionFailure) => void;
 }
 
 export function ConnectionFailed({
   session,
   failure,
   onClose,
+  onDismiss,
 }: ConnectionFailedProps): ReactElement {
   const context = useAppContext();
   const [dismissedFailure, setDismissedFailure] = useState<ConnectionFailure | null>(null);
@@ -59,8 +61,12 @@ export function ConnectionFailed({
     openTerminal: [retry, { title: 'Open terminal', onPress: () => openHost(context, hostId) }],
     none: [],
   };
+  const showLastScreen = (): void => {
+    setDismissedFailure(failure);
+    onDismiss?.(failure);
+  };
   const dismissAction = session.hasOpened
-    ? { title: 'Show last screen', onPress: () => setDismissedFailure(failure) }
+    ? { title: 'Show last screen', onPress: showLastScreen }
     : { title: 'Close', onPress: onClose };
 
   return (

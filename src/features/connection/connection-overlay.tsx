@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useToast } from '@/components/ui/toast';
 import { getHostName } from '@/domain/host';
 import { describeCloseReason } from '@/sessions/connection/close-text';
+import type { ConnectionFailure } from '@/sessions/connection/connection-failure';
 import type { Session } from '@/sessions/connection/session';
 import { cancelSession, connectSession } from '@/sessions/connection/session-lifecycle';
 import { useAppContext } from '@/state/app-context';
@@ -15,12 +16,15 @@ interface ConnectionOverlayProps {
   sessionId: string;
   /** Removes the pane. */
   onClose: () => void;
+  /** Called when "Show last screen" reduces `failure` to a banner, which uncovers the pane. */
+  onDismissFailure?: (failure: ConnectionFailure) => void;
 }
 
 /** Shows the state of a session that is not open. It must be the last child of a pane's column. */
 export function ConnectionOverlay({
   sessionId,
   onClose,
+  onDismissFailure,
 }: ConnectionOverlayProps): ReactElement | null {
   const context = useAppContext();
   const session = useSession(sessionId);
@@ -30,7 +34,14 @@ export function ConnectionOverlay({
     return null;
   }
   if (session.failure) {
-    return <ConnectionFailed session={session} failure={session.failure} onClose={onClose} />;
+    return (
+      <ConnectionFailed
+        session={session}
+        failure={session.failure}
+        onClose={onClose}
+        onDismiss={onDismissFailure}
+      />
+    );
   }
   if (!session.closeReason) {
     const cancel = (): void => {

@@ -8,6 +8,7 @@ import { useBackHandler } from '@/components/ui/use-back-handler';
 import { useLayout } from '@/components/ui/use-layout';
 import { ConnectionOverlay } from '@/features/connection/connection-overlay';
 import { useSession } from '@/features/connection/use-session';
+import type { ConnectionFailure } from '@/sessions/connection/connection-failure';
 import type { Desktop } from '@/sessions/rdp/desktop';
 import { getDesktopInsets } from './desktop-insets';
 import { DesktopKeyboardPanel } from './desktop-keyboard-panel';
@@ -48,6 +49,7 @@ export function DesktopPane({
   const isVisible = useDesktopVisibility(desktop, isActive);
   const hasOpenSheet = useSheetStack().sheetIds.length > 0;
   const [isKeyboardRequested, setIsKeyboardRequested] = useState(false);
+  const [dismissedFailure, setDismissedFailure] = useState<ConnectionFailure | null>(null);
 
   const isOpen = session?.state === 'open';
   const isInFront = isActive && isFullScreen;
@@ -59,7 +61,9 @@ export function DesktopPane({
   useClipboardOverflowToast(desktop.state);
   useBackHandler(hideKeyboard, isKeyboardOpen);
 
-  const hasPicture = isOpen || (session?.state === 'closed' && session.hasOpened);
+  const isFailureDismissed = dismissedFailure !== null && session?.failure === dismissedFailure;
+  const hasPicture =
+    isOpen || isFailureDismissed || (session?.state === 'closed' && session.hasOpened);
   const safeInsets = isFullScreen ? layout.insets : NO_INSETS;
   // The toolbar floats over a picture, but must not cover the connection's steps.
   const toolbarClearance = isFullScreen && !hasPicture ? TOOLBAR_HEIGHT : 0;
@@ -83,7 +87,11 @@ export function DesktopPane({
       )}
       {!isOpen && (
         <Layer insets={overlayInsets}>
-          <ConnectionOverlay sessionId={sessionId} onClose={navigation.onClose} />
+          <ConnectionOverlay
+            sessionId={sessionId}
+            onClose={navigation.onClose}
+            onDismissFailure={setDismissedFailure}
+          />
         </Layer>
       )}
       {isOpen && !isFullScreen && <PreviewCover onPress={onEnterFullScreen} />}

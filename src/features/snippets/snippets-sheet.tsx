@@ -15,6 +15,11 @@ import { sortedSnippetsAtom } from '@/state/snippets';
 import { SnippetEditor } from './snippet-editor';
 import { SnippetRow } from './snippet-row';
 
+/** The search field, a warning and the list's padding. */
+const FIXED_HEIGHT = 130;
+/** Estimated, since a row previews one to three lines of its command. */
+const ROW_HEIGHT = 84;
+
 interface SnippetsSheetProps {
   /** Shown above the list. */
   warning?: string;
@@ -54,6 +59,7 @@ export function SnippetsSheet({
       <EditorSheet
         title="Snippets"
         isScrollable={false}
+        contentHeight={FIXED_HEIGHT + snippets.length * ROW_HEIGHT}
         onClose={onClose}
         action={<IconButton label="New snippet" icon={Plus} variant="card" onPress={addSnippet} />}
       >

@@ -4,6 +4,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { mergeClasses } from '@/components/ui/class-names';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { getHostName } from '@/domain/host';
@@ -38,7 +39,10 @@ export function PaneHeader({ session, tab, receivesBroadcast }: PaneHeaderProps)
       <Pressable
         role="button"
         onPress={() => activatePane(context, session.id)}
-        className="h-full flex-1 flex-row items-center gap-2 overflow-hidden pl-4 pr-1 active:opacity-70"
+        className={mergeClasses(
+          'h-full flex-1 flex-row items-center gap-2 overflow-hidden pl-4 active:opacity-70',
+          hasButtons ? 'pr-1' : 'pr-3',
+        )}
       >
         {receivesBroadcast ? (
           <RadioTower size={15} color={colors.warning} />

@@ -91,6 +91,7 @@ export const SSH_FAILURE_ROWS: Record<Exclude<FailureCode, RdpFailureCode>, Fail
   },
   sftpUnavailable: {
     stage: 'connect',
+    title: 'Couldn’t browse files',
     hopStatus: 'SFTP isn’t available',
     fix: 'openTerminal',
     getMessage: ({ hop }) =>

@@ -4,9 +4,10 @@ import type { AppContext } from '@/state/app-context';
 import { saveKnownHost } from '@/state/trust';
 import { createFakePrivateKey } from '../../dev/key-tool.fake';
 import { getFakeHostKey, type FakeServerConfig } from '../../dev/ssh-server.fake';
-import { test } from '../e2e/support/fixtures';
+import { expect, test } from '../e2e/support/fixtures';
 import { pressButton } from '../e2e/support/press-button';
 import { getTerminal } from '../e2e/support/terminal';
+import { getBox } from '../e2e/support/workspace';
 import { storeTrustedHost } from '../support/fake-hosts';
 import { storeHost } from '../support/store-host';
 import { captureWithText } from './support/capture';
@@ -64,6 +65,16 @@ test.beforeEach(async ({ openApp }) => {
   await openApp({ path: '/hosts', seed: storeHosts });
 });
 
+/** The terminal refits its rows shortly after the closed banner takes their space. */
+async function waitForTerminalAboveBanner(page: Page): Promise<void> {
+  const banner = page.getByRole('alert').filter({ hasText: 'Connection closed' });
+  await expect(async () => {
+    const screenBox = await getBox(getTerminal(page).frame.locator('.xterm-screen'));
+    const bannerBox = await getBox(banner);
+    expect(screenBox.y + screenBox.height).toBeLessThanOrEqual(bannerBox.y);
+  }).toPass();
+}
+
 test('progress, failures and a changed key', async ({ page }) => {
   await configureServer(page, CONTROL_ADDRESS, { allowsForwarding: false, banner: BANNER });
   await pressButton(page, /^db-primary/);
@@ -101,6 +112,7 @@ test('password, code and the closed banner', async ({ page }) => {
   await getTerminal(page).run('tail pihole.log');
   await getTerminal(page).waitForText('blocked');
   await page.evaluate(() => window.fairlead.services.ssh.dropNetwork());
+  await waitForTerminalAboveBanner(page);
   await captureWithText(page, 'Connection closed', 'connection-closed');
 });
 

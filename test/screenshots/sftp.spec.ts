@@ -71,6 +71,7 @@ test('transfers and a drag', async ({ page }) => {
   await captureWithText(page, 'can’t be replaced safely', 'sftp-overwrite');
   await pressSheetButton(page, 'Skip');
 
+  await expect(page.getByRole('dialog')).toBeHidden();
   const queueBar = page.getByRole('button', { name: /^Transfers/ });
   if (await queueBar.isVisible()) {
     await queueBar.click();

@@ -34,5 +34,8 @@ export default async function serveDevEntry(): Promise<() => Promise<void>> {
     fallback: path.join(OUTPUT_DIRECTORY, 'index.html'),
   });
   process.env.FAIRLEAD_DEV_URL = `http://${LOOPBACK_ADDRESS}:${port}`;
-  return () => server.dispose();
+  return () => {
+    delete process.env.FAIRLEAD_DEV_URL;
+    return server.dispose();
+  };
 }

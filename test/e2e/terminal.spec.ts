@@ -233,9 +233,18 @@ test('a character split across packets renders whole', async ({ openShell }) => 
 });
 
 test('a full-screen program redraws in a replaced page', async ({ page, server, openShell }) => {
-  server.runScript(
-    String.raw`echo "trap 'echo redrawn at \$(stty size)' WINCH; printf '\e[?1049hready\n'; while :; do sleep 0.1; done" > full-screen.sh`,
-  );
+  // Bash drops a WINCH that arrives during its trap, so the trap only sets a flag.
+  server.runScript(String.raw`cat > full-screen.sh <<'EOF'
+trap 'is_resized=1' WINCH
+printf '\e[?1049hready\n'
+while :; do
+  sleep 0.1
+  if [ -n "$is_resized" ]; then
+    is_resized=
+    echo "redrawn at $(stty size)"
+  fi
+done
+EOF`);
   const terminal = await openShell();
   const { rows, columns } = await readSize(terminal);
   await terminal.run('bash full-screen.sh');

@@ -69,12 +69,17 @@ function collectPackageNotices(): LicenceNotice[] {
   return notices.sort((first, second) => first.name.localeCompare(second.name));
 }
 
+/** Joins the lines of a paragraph, so that it wraps to the screen. List items and notices stay apart. */
+function unwrapParagraphs(text: string): string {
+  return text.replace(/(?<=.{55})\r?\n *(?!Copyright)(?=[A-Za-z"(])/g, ' ');
+}
+
 const notices = [
   ...NATIVE_LIBRARIES.map(({ path, ...fields }) => ({
     ...fields,
     text: readFileSync(path, 'utf8'),
   })),
   ...collectPackageNotices(),
-];
+].map((notice) => ({ ...notice, text: unwrapParagraphs(notice.text) }));
 mkdirSync(dirname(OUTPUT_PATH), { recursive: true });
 writeFileSync(OUTPUT_PATH, JSON.stringify(notices));

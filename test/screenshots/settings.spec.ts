@@ -36,6 +36,14 @@ test('Settings: the licences of the libraries', async ({ page }) => {
   await capture(page, 'settings-libraries');
 });
 
+test('Settings: the terms of a library without a licence file', async ({ page }) => {
+  await pressButton(page, 'Open-source notices');
+  await pressButton(page, /^Libraries and fonts/);
+  await pressButton(page, /^@expo\/ui/);
+  await expect(page.getByText('Permission is hereby granted')).toBeVisible();
+  await capture(page, 'settings-library-licence');
+});
+
 for (const [name, title] of Object.entries(SECTIONS)) {
   test(`Settings: ${title}`, async ({ page }) => {
     await page.getByRole('button', { name: title, exact: true }).click();

@@ -56,6 +56,14 @@ test('an OpenSSH config with an Include line', async ({ page, openApp }) => {
   await capture(page, 'import-preview-include');
 });
 
+test('an Include line in a config over the free limit', async ({ page, openApp }) => {
+  await openApp();
+  await openImportSheet(page);
+  await chooseFile(page, 'config', 'Host nas db\n  User ana\nHost web\n  Include routes\n');
+  await expect(page.getByRole('button', { name: 'Unlock Pro', exact: true })).toBeVisible();
+  await capture(page, 'import-preview-include-limit');
+});
+
 test('a backup', async ({ page, openApp }) => {
   await openApp({ seed: storeTestTrustRecords });
   await openImportSheet(page);
